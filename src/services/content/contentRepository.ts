@@ -1,0 +1,55 @@
+import type { PackInfo } from '../../types/pack';
+import { createBibleContent, type BibleContent } from './bibleContent';
+import {
+  createDailyVerseContent,
+  type DailyVerseContent,
+} from './dailyVerseContent';
+import { createDayContent, type DayContent } from './dayContent';
+import {
+  createDictionaryContent,
+  type DictionaryContent,
+} from './dictionaryContent';
+import { createMassContent, type MassContent } from './massContent';
+import { createOfficeContent, type OfficeContent } from './officeContent';
+import {
+  createParallelsContent,
+  type ParallelsContent,
+} from './parallelsContent';
+import { createSaintsContent, type SaintsContent } from './saintsContent';
+import { createSearchContent, type SearchContent } from './searchContent';
+import { createShardReader, type ShardSource } from './shardReader';
+
+/** Everything that the pack holds. No content is null; a damaged shard rejects. */
+export interface ContentRepository
+  extends
+    BibleContent,
+    ParallelsContent,
+    SearchContent,
+    DayContent,
+    OfficeContent,
+    MassContent,
+    SaintsContent,
+    DailyVerseContent,
+    DictionaryContent {
+  getInfo(): Promise<PackInfo>;
+}
+
+export function createContentRepository(
+  source: ShardSource,
+): ContentRepository {
+  const shards = createShardReader(source);
+  const getInfo = (): Promise<PackInfo> => shards.read('info');
+  const bible = createBibleContent(shards);
+  return {
+    getInfo,
+    ...bible,
+    ...createParallelsContent(shards, bible),
+    ...createSearchContent(shards, bible),
+    ...createDayContent(shards, getInfo),
+    ...createOfficeContent(shards),
+    ...createMassContent(shards),
+    ...createSaintsContent(shards),
+    ...createDailyVerseContent(shards),
+    ...createDictionaryContent(shards),
+  };
+}

@@ -1,0 +1,59 @@
+import type { RichText } from './text';
+
+/** A USFM code: "GEN". */
+export type BookId = string;
+/** "GEN.1" */
+export type ChapterId = string;
+/** "GEN.1.1" */
+export type VerseId = string;
+/**
+ * Verses of one book: "GEN.1", "MAT.5.3", "MAT.5.3-5", "ISA.52.13-53.12",
+ * or several of those joined by commas.
+ */
+export type PassageId = string;
+
+export interface Book {
+  id: BookId;
+  testament: 'OT' | 'NT';
+  order: number;
+  name: string;
+  abbrev: string;
+  chapters: number;
+  /** The last verse number of each chapter. */
+  verseCounts: number[];
+}
+
+export interface VerseAddress {
+  bookId: BookId;
+  chapter: number;
+  verse: number;
+}
+
+export interface Verse extends VerseAddress {
+  id: VerseId;
+  /** Plain text, without headings or footnotes. */
+  text: string;
+}
+
+export interface VerseLine {
+  /** `heading` and `subheading` are the editor's, not scripture; `poetry` takes a hanging indent. */
+  kind: 'prose' | 'poetry' | 'heading' | 'subheading';
+  text: RichText;
+}
+
+export interface LaidOutVerse extends Verse {
+  lines: VerseLine[];
+  /** A paragraph or strophe begins here. */
+  opensParagraph: boolean;
+  hasFootnote: boolean;
+}
+
+export interface Chapter {
+  id: ChapterId;
+  bookId: BookId;
+  number: number;
+  verses: LaidOutVerse[];
+}
+
+/** The paragraphs of a verse's footnotes, with their citations as links. */
+export type Footnote = RichText[];

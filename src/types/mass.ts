@@ -1,0 +1,32 @@
+import type { Citation, PrayerSection } from './text';
+
+export type ReadingKind =
+  'first' | 'psalm' | 'second' | 'acclamation' | 'gospel';
+
+export interface Reading extends PrayerSection<ReadingKind> {
+  id: string;
+  source?: Citation;
+}
+
+export interface LectionaryDay {
+  id: string;
+  /** In the order proclaimed. */
+  readings: Reading[];
+}
+
+export type MassSectionKey =
+  | 'entranceAntiphon'
+  | 'collect'
+  | 'offerings'
+  | 'preface'
+  | 'communionAntiphon'
+  | 'postCommunion'
+  /** A rite that only Good Friday or the Vigil has. */
+  | 'rite';
+
+export interface MissalDay {
+  id: string;
+  /** Set where the Mass is not named after the day: the Lord's Supper, the Vigil. */
+  title?: string;
+  sections: PrayerSection<MassSectionKey>[];
+}

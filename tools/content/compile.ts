@@ -1,0 +1,66 @@
+import { compileBible, sampleBible } from './bible';
+import { buildCalendars } from './calendar';
+import { compileDailyVerses, sampleDailyVerses } from './dailyVerses';
+import { compileDictionary, sampleDictionary } from './dictionary';
+import { compileMass, sampleMass } from './mass';
+import { compileOffice, sampleOffice } from './office';
+import { packDays, type DayParts } from './pack/days';
+import type { PackContents } from './pack/writePack';
+import { compileParallels, sampleParallels } from './parallels';
+import { compileSaints, sampleSaints } from './saints';
+import { compileSearch } from './search';
+import type { BiblePart, CalendarDay, PackPart, Sources } from './types';
+
+interface Parts extends DayParts {
+  bible: BiblePart;
+  parallels: PackPart;
+  dictionary: PackPart;
+}
+
+function assemble(
+  parts: Parts,
+  days: CalendarDay[],
+  isSample: boolean,
+): PackContents {
+  return {
+    isSample,
+    firstDate: days[0]?.date,
+    lastDate: days[days.length - 1]?.date,
+    parts: {
+      ...parts,
+      search: compileSearch(parts.bible.bible),
+      days: packDays(days, parts),
+    },
+  };
+}
+
+export async function compileRealPack(sources: Sources): Promise<PackContents> {
+  const bible = compileBible(sources);
+  const inputs = { sources, bible: bible.bible, days: await buildCalendars() };
+  const parts = {
+    bible,
+    parallels: compileParallels(inputs),
+    office: compileOffice(inputs),
+    mass: compileMass(inputs),
+    saints: compileSaints(inputs),
+    dailyVerses: compileDailyVerses(inputs),
+    dictionary: compileDictionary(inputs),
+  };
+  return assemble(parts, inputs.days, false);
+}
+
+/** Records in our own wording on the real calendar, which needs no source. */
+export async function compileSamplePack(): Promise<PackContents> {
+  const bible = sampleBible();
+  const inputs = { bible: bible.bible, days: await buildCalendars() };
+  const parts = {
+    bible,
+    parallels: sampleParallels(inputs),
+    office: sampleOffice(inputs),
+    mass: sampleMass(inputs),
+    saints: sampleSaints(inputs),
+    dailyVerses: sampleDailyVerses(inputs),
+    dictionary: sampleDictionary(inputs),
+  };
+  return assemble(parts, inputs.days, true);
+}

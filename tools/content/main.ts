@@ -1,0 +1,31 @@
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { buildPack } from './buildPack';
+import { defaultSourceOptions } from './sources/loadSources';
+
+async function main(): Promise<void> {
+  const { values } = parseArgs({
+    options: {
+      out: { type: 'string', default: 'pack' },
+      sample: { type: 'boolean' },
+      'or-sample': { type: 'boolean' },
+      offline: { type: 'boolean' },
+    },
+  });
+  const sources = defaultSourceOptions();
+  const fallback = values['or-sample'] ? 'realOrSample' : 'real';
+  await buildPack({
+    folder: resolve(values.out),
+    kind: values.sample ? 'sample' : fallback,
+    sources: values.offline ? { ...sources, downloadOrigin: null } : sources,
+    say: message => console.error(message),
+  });
+}
+
+main().catch((error: Error) => {
+  console.error(
+    `The content build failed, and the previous pack is untouched.\n${error.message}`,
+  );
+  if (process.env.DEBUG) console.error(error);
+  process.exitCode = 1;
+});

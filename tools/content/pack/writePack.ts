@@ -1,0 +1,76 @@
+import { createHash } from 'node:crypto';
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
+import { join } from 'node:path';
+import type { PackInfo } from '../../../src/types/pack';
+import type { PackPart } from '../types';
+
+export interface PackContents extends Omit<PackInfo, 'version'> {
+  parts: Record<string, PackPart>;
+}
+
+// Android strips any other character from a resource's name, and would merge two shards silently.
+const SHARD_NAME = /^[a-z0-9_]+$/;
+const STAMP = 'inputs.sha256';
+
+/** The fingerprint that the pack in this folder was built from. */
+export function builtFrom(folder: string): string | null {
+  const stamp = join(folder, STAMP);
+  return existsSync(stamp) ? readFileSync(stamp, 'utf8') : null;
+}
+
+function serialise({ parts, ...range }: PackContents): Map<string, string> {
+  const files = new Map<string, string>();
+  const digest = createHash('sha256');
+  const report: string[] = [];
+  for (const [area, part] of Object.entries(parts)) {
+    let bytes = 0;
+    for (const [name, shard] of Object.entries(part.shards)) {
+      const file = `${name}.pack`;
+      if (!SHARD_NAME.test(name) || name === 'info' || files.has(file)) {
+        throw new Error(`Shard name "${name}" is taken or not a-z, 0-9 and _`);
+      }
+      const json = JSON.stringify(shard);
+      files.set(file, json);
+      digest.update(name).update(json);
+      bytes += Buffer.byteLength(json);
+    }
+    const count = Object.keys(part.shards).length;
+    report.push(
+      `## ${area}: ${count} shards, ${Math.round(bytes / 1024)} KB`,
+      part.report.join('\n'),
+      '',
+    );
+  }
+  const info: PackInfo = {
+    version: digest.digest('hex').slice(0, 10),
+    ...range,
+  };
+  return files
+    .set('info.pack', JSON.stringify(info))
+    .set('report.txt', report.join('\n'));
+}
+
+/** Writes beside the old pack and swaps at the end, so a failure leaves that one whole. */
+export function writePack(
+  folder: string,
+  contents: PackContents,
+  fingerprint: string,
+): void {
+  const files = serialise(contents).set(STAMP, fingerprint);
+  const [next, previous] = [`${folder}.next`, `${folder}.previous`];
+  const remove = (path: string): void =>
+    rmSync(path, { recursive: true, force: true });
+  [next, previous].forEach(remove);
+  mkdirSync(next, { recursive: true });
+  for (const [file, text] of files) writeFileSync(join(next, file), text);
+  if (existsSync(folder)) renameSync(folder, previous);
+  renameSync(next, folder);
+  remove(previous);
+}

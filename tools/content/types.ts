@@ -1,0 +1,101 @@
+import type {
+  Book,
+  Chapter,
+  ChapterId,
+  PassageId,
+  Verse,
+  VerseId,
+} from '../../src/types/bible';
+import type {
+  CalendarId,
+  Celebration,
+  CivilDate,
+  Evening,
+} from '../../src/types/calendar';
+import type { Citation } from '../../src/types/text';
+
+export type SourceId =
+  | 'bible'
+  | 'openbible'
+  | 'ubs-parallels'
+  | 'haydock'
+  | 'office'
+  | 'office-readings'
+  | 'office-pages'
+  | 'missal'
+  | 'saints';
+
+/** The manifest's files, already checked against their hashes. */
+export interface Sources {
+  paths(source: SourceId): string[];
+  bytes(source: SourceId, path: string): Buffer;
+  text(source: SourceId, path: string): string;
+}
+
+/** One area's share of the pack. */
+export interface PackPart {
+  /** JSON values by shard name, which may hold only a-z, 0-9 and _. */
+  shards: Record<string, unknown>;
+  /** Lines for the build report: counts, fallbacks and corrections. */
+  report: string[];
+}
+
+export interface CompiledBible {
+  books: Book[];
+  /** In canonical order. */
+  chapters: Map<ChapterId, Chapter>;
+  /** The passages that each verse's footnotes cite. */
+  footnoteCitations: Map<VerseId, PassageId[]>;
+  versesOf(passage: PassageId): Verse[];
+  /** Resolves a reference in this Bible's own numbering. */
+  cite(reference: string): Citation;
+  /**
+   * Resolves a citation as the liturgical books print it. With the reading's
+   * text, it takes the numbering whose verses share the most words with it.
+   */
+  citeLiturgy(reference: string, text?: string): Citation;
+}
+
+export interface CalendarDay extends Celebration {
+  date: CivilDate;
+  calendar: CalendarId;
+  /** 0 is Sunday. */
+  dayOfWeek: number;
+  /** romcal's id of the season's own day: the day itself, or the one beneath a saint. */
+  weekdayId: string;
+  sundayCycle: 'A' | 'B' | 'C';
+  weekdayCycle: 'I' | 'II';
+  evening: Evening;
+}
+
+/** What the sample pack's parts are made from. */
+export interface SampleInputs {
+  bible: CompiledBible;
+  /** Every day of the range: all of one calendar in order, then the other. */
+  days: CalendarDay[];
+}
+
+export interface CompileInputs extends SampleInputs {
+  sources: Sources;
+}
+
+export interface BiblePart extends PackPart {
+  bible: CompiledBible;
+}
+
+export interface OfficePart extends PackPart {
+  breviaryId(day: CalendarDay): string;
+}
+
+export interface MassPart extends PackPart {
+  lectionaryId(day: CalendarDay): string;
+  missalId(day: CalendarDay): string;
+}
+
+export interface SaintsPart extends PackPart {
+  saintIds(day: CalendarDay): string[];
+}
+
+export interface DailyVersesPart extends PackPart {
+  dailyVerseRef(day: CalendarDay): PassageId | null;
+}

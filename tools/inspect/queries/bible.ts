@@ -1,0 +1,3 @@
+import type { Query } from '../query';
+
+export const bibleQueries: Record<string, Query> = {}; // UNBUILT

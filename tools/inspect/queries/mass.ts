@@ -1,0 +1,3 @@
+import type { Query } from '../query';
+
+export const massQueries: Record<string, Query> = {}; // UNBUILT

@@ -1,0 +1,3 @@
+import type { Query } from '../query';
+
+export const officeQueries: Record<string, Query> = {}; // UNBUILT

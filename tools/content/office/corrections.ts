@@ -1,0 +1,26 @@
+type Correction = [
+  table: string,
+  id: number,
+  wrong: string,
+  right: string,
+  reason: string,
+];
+
+const CORRECTIONS: Correction[] = [];
+
+/** A table's texts by id. A correction that no longer matches fails the build. */
+export function correctedTable(
+  table: string,
+  rows: { id: number; val: string }[],
+): Map<number, string> {
+  const texts = new Map(rows.map(({ id, val }) => [id, val]));
+  for (const [name, id, wrong, right] of CORRECTIONS) {
+    if (name !== table) continue;
+    const text = texts.get(id);
+    if (!text?.includes(wrong)) {
+      throw new Error(`Office correction: ${table} ${id} lacks "${wrong}"`);
+    }
+    texts.set(id, text.replace(wrong, right));
+  }
+  return texts;
+}

@@ -21,12 +21,25 @@ export interface Book {
   chapters: number;
   /** The last verse number of each chapter. */
   verseCounts: number[];
+  /**
+   * Verses that other Bibles have and this one lacks, and where their words
+   * stand here, as chapter and verse: in Acts, "7.60" is [7, 59].
+   */
+  elsewhere?: Record<string, [number, number] | undefined>;
 }
 
 export interface VerseAddress {
   bookId: BookId;
   chapter: number;
   verse: number;
+}
+
+/** Consecutive verses of one book, both ends included. */
+export interface VerseRange {
+  from: VerseAddress;
+  to: VerseAddress;
+  /** Named as a chapter ("GEN.1"), not by its verses. */
+  isChapter?: boolean;
 }
 
 export interface Verse extends VerseAddress {

@@ -1,3 +1,29 @@
-import type { Query } from '../query';
+import { lookUpReference } from '../../../src/domain/reference/lookUpReference';
+import type { Book, PassageId } from '../../../src/types/bible';
+import { liturgicalPassages } from '../../content/bible/citeLiturgy';
+import { oneOf, type Query } from '../query';
 
-export const bibleQueries: Record<string, Query> = {}; // UNBUILT
+const READERS = {
+  bible(reference: string, books: Book[]): PassageId | undefined {
+    const lookup = lookUpReference(reference, books);
+    return lookup.status === 'found' ? lookup.choices[0].passage : undefined;
+  },
+  liturgy: (reference: string, books: Book[]): PassageId | undefined =>
+    liturgicalPassages(reference, books)[0],
+};
+
+export const bibleQueries: Record<string, Query> = {
+  books: content => content.getBooks(),
+
+  chapter: (content, id) => content.getChapter(id),
+
+  footnote: (content, id) => content.getFootnote(id),
+
+  async passage(content, argument) {
+    const [numbering] = argument.split(/\s/, 1);
+    const read = READERS[oneOf(['bible', 'liturgy'] as const, numbering)];
+    const reference = argument.slice(numbering.length);
+    const passage = read(reference, await content.getBooks());
+    return passage && { passage, verses: await content.getPassage(passage) };
+  },
+};

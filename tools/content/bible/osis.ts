@@ -1,0 +1,81 @@
+import { ITALIC_OFF, ITALIC_ON, tidy, withoutItalics } from './inlineText';
+
+/** A verse's text between two breaks, with its italics still marked. */
+export interface Piece {
+  kind: 'text' | 'heading' | 'subheading';
+  text: string;
+  /** What came before it; `none` runs on from the previous verse. */
+  opens: 'none' | 'line' | 'paragraph' | 'strophe';
+  /** Inside the source's own poetry markup. */
+  isVerseLine: boolean;
+}
+
+export interface ParsedSlot {
+  pieces: Piece[];
+  notes: string[];
+}
+
+const NOTE = /<note[^>]*>(.*?)<\/note>/gs;
+const BREAK_RANK = ['none', 'line', 'paragraph', 'strophe'];
+const TITLE_KINDS: Record<string, Piece['kind'] | undefined> = {
+  'x-ms': 'heading',
+  main: 'heading',
+  'x-s': 'heading',
+  acrostic: 'subheading',
+  psalm: 'text',
+};
+
+const markItalics = (osis: string): string =>
+  osis.replace(/<hi [^>]*>/g, ITALIC_ON).replaceAll('</hi>', ITALIC_OFF);
+
+/** Reads a chapter's slots in one pass, since lines and paragraphs run across verses. */
+export function parseSlots(slots: string[], chapterId: string): ParsedSlot[] {
+  let opens: Piece['opens'] = 'paragraph';
+  let kind: Piece['kind'] = 'text';
+  let isVerseLine = false;
+
+  return slots.map((slot, index) => {
+    const pieces: Piece[] = [];
+    const notes: string[] = [];
+    let text = '';
+
+    function breakAt(next: Piece['opens']): void {
+      if (withoutItalics(text).trim()) {
+        pieces.push({ kind, text: tidy(text), opens, isVerseLine });
+        opens = 'none';
+      }
+      text = '';
+      if (BREAK_RANK.indexOf(next) > BREAK_RANK.indexOf(opens)) opens = next;
+    }
+
+    function onTag(tag: string): void {
+      const name = /^<(\/?\w+)/.exec(tag)![1];
+      const type = / type="([^"]*)"/.exec(tag)?.[1] ?? '';
+      if (name === 'l') {
+        breakAt('line');
+        isVerseLine = tag.includes(' sID=');
+      } else if (name === 'lg') breakAt('strophe');
+      else if (name === 'title' && TITLE_KINDS[type]) {
+        breakAt('strophe');
+        kind = TITLE_KINDS[type];
+        isVerseLine = type === 'psalm';
+      } else if (name === '/title') {
+        breakAt(kind === 'text' ? 'line' : 'strophe');
+        kind = 'text';
+      } else if (type === 'x-p') breakAt('paragraph');
+      else if (!['div', 'milestone', 'chapter'].includes(name))
+        throw new Error(`${chapterId}.${index + 1} has unknown markup ${tag}`);
+    }
+
+    const body = markItalics(slot).replace(NOTE, (_, note: string) => {
+      notes.push(tidy(note.replace(/<\/?reference[^>]*>/g, '')));
+      return '';
+    });
+    for (const part of body.split(/(<[^>]*>)/)) {
+      if (part.startsWith('<')) onTag(part);
+      else text += part;
+    }
+    breakAt('none');
+    return { pieces, notes };
+  });
+}

@@ -1,0 +1,57 @@
+import {
+  BIBLE_INDEX,
+  footnoteShardName,
+  HAS_FOOTNOTE,
+  LINE_KINDS,
+  OPENS_PARAGRAPH,
+  textShardName,
+  type BibleIndex,
+  type FootnoteShard,
+  type PackedVerse,
+} from '../../../src/services/content/bibleShards';
+import type { Book, Chapter } from '../../../src/types/bible';
+import { splitBySize } from './splitBySize';
+
+const TEXT_SHARD_BYTES = 90_000;
+const FOOTNOTE_SHARD_BYTES = 150_000;
+
+function packChapter({ verses }: Chapter): PackedVerse[] {
+  const packed: PackedVerse[] = [];
+  for (const { verse, lines, opensParagraph, hasFootnote } of verses) {
+    while (packed.length < verse - 1) packed.push(null);
+    packed.push([
+      (opensParagraph ? OPENS_PARAGRAPH : 0) | (hasFootnote ? HAS_FOOTNOTE : 0),
+      lines.map(line => LINE_KINDS.indexOf(line.kind)).join(''),
+      ...lines.map(line => line.text),
+    ]);
+  }
+  return packed;
+}
+
+/** `footnotes` holds one record for each chapter. */
+export function packBible(
+  books: Book[],
+  chapters: Chapter[],
+  footnotes: FootnoteShard,
+): Record<string, unknown> {
+  const shards: Record<string, unknown> = {};
+  const store = (
+    items: unknown[],
+    bytes: number,
+    name: (index: number) => string,
+  ): number[] =>
+    splitBySize(items, bytes).map((run, index) => {
+      shards[name(index)] = run.items;
+      return run.start;
+    });
+  const index: BibleIndex = {
+    books,
+    textStarts: store(
+      chapters.map(packChapter),
+      TEXT_SHARD_BYTES,
+      textShardName,
+    ),
+    footnoteStarts: store(footnotes, FOOTNOTE_SHARD_BYTES, footnoteShardName),
+  };
+  return { [BIBLE_INDEX]: index, ...shards };
+}

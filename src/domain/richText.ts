@@ -1,4 +1,4 @@
-import type { Block, RichText } from '../types/text';
+import type { Block, RichText, Span } from '../types/text';
 
 export function plainText(text: RichText): string {
   return typeof text === 'string'
@@ -15,4 +15,21 @@ export function blocksText(blocks: readonly Block[]): string {
         : plainText(block.text),
     )
     .join('\n\n');
+}
+
+/** Cuts a text at its spaces, each word keeping the styles that it had. */
+export function wordsOf(text: RichText): Span[][] {
+  const words: Span[][] = [[]];
+  for (const span of typeof text === 'string' ? [text] : text) {
+    plainText([span])
+      .split(' ')
+      .forEach((piece, index) => {
+        if (index > 0) words.push([]);
+        if (piece)
+          words[words.length - 1].push(
+            typeof span === 'string' ? piece : { ...span, text: piece },
+          );
+      });
+  }
+  return words.filter(word => word.length > 0);
 }

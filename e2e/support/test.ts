@@ -1,0 +1,41 @@
+import { test as base, expect } from '@playwright/test';
+
+/** Every test blocks requests beyond loopback, and fails if one was tried or the page threw. */
+export const test = base.extend({
+  outsideRequests: [
+    async ({ context, page }, run) => {
+      const tried = [];
+      const errors = [];
+      await context.route(
+        url => url.hostname !== '127.0.0.1',
+        route => {
+          tried.push(route.request().url());
+          return route.abort();
+        },
+      );
+      page.on('pageerror', error => errors.push(error.message));
+      await run(tried);
+      expect(tried).toEqual([]);
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
+
+/** Opens an address with the device's clock at `now`, from where it runs on. */
+export async function open(
+  page,
+  path = '/',
+  now = '2027-01-06T07:00:00+01:00',
+) {
+  await page.clock.install({ time: new Date(now) });
+  await page.goto(path);
+}
+
+export const button = (page, name) => page.getByRole('button', { name });
+export const heading = (page, name) => page.getByRole('heading', { name });
+/** Screens behind the present one stay in the page, hidden. */
+export const shownText = (page, text) =>
+  page.getByText(text).filter({ visible: true });

@@ -1,0 +1,36 @@
+<!doctype html>
+<html lang="es">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Biblia y Breviario</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #ffffff;
+      }
+      #root {
+        display: flex;
+        flex: 1;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #10141c;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Esta aplicación necesita JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

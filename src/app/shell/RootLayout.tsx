@@ -1,0 +1,56 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { SplashScreen, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ToastHost } from '../../components/layout/ToastHost';
+import { useStackOptions } from '../../hooks/useStackOptions';
+import { useStartUp } from '../../hooks/useStartUp';
+import { useSystemChrome } from '../../hooks/useSystemChrome';
+import { themedStyles, useScheme } from '../../hooks/useTheme';
+import { SampleFrame } from './SampleFrame';
+
+// Held until the stored theme is known, so that a dark start never flashes white.
+void SplashScreen.preventAutoHideAsync();
+
+function createQueryClient(): QueryClient {
+  // By default a query pauses while the device is offline, and the pack needs no network.
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnWindowFocus: false,
+      },
+    },
+  });
+}
+
+export default function RootLayout(): ReactElement | null {
+  const [queryClient] = useState(createQueryClient);
+  if (!useStartUp()) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <Navigator />
+    </QueryClientProvider>
+  );
+}
+
+function Navigator(): ReactElement {
+  useSystemChrome();
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <GestureHandlerRootView style={useStyles().root}>
+      <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
+      <SampleFrame>
+        <Stack screenOptions={useStackOptions()} />
+      </SampleFrame>
+      <ToastHost />
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(palette =>
+  StyleSheet.create({ root: { flex: 1, backgroundColor: palette.ground } }),
+);

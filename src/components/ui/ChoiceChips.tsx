@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { themedStyles } from '../../hooks/useTheme';
+import { corner, space } from '../../theme/tokens';
+import { Touchable } from './Touchable';
+import { UiText } from './UiText';
+
+interface ChoiceChipsProps<Value> {
+  label: string;
+  choices: readonly { value: Value; label: string }[];
+  chosen: Value;
+  onChoose: (value: Value) => void;
+}
+
+/** One of a few, side by side; they wrap when the text is large. */
+export function ChoiceChips<Value>({
+  label,
+  choices,
+  chosen,
+  onChoose,
+}: ChoiceChipsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {choices.map(choice => {
+        const isChosen = choice.value === chosen;
+        return (
+          <Touchable
+            key={choice.label}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChoose(choice.value)}
+            style={[styles.chip, isChosen && styles.chosen]}
+          >
+            <UiText variant="label" tone={isChosen ? 'onAccent' : 'text'}>
+              {choice.label}
+            </UiText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette =>
+  StyleSheet.create({
+    group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    chip: {
+      maxWidth: '100%',
+      paddingHorizontal: space.md,
+      borderRadius: corner.md,
+      borderWidth: 1,
+      borderColor: palette.border,
+      backgroundColor: palette.ground,
+    },
+    chosen: { backgroundColor: palette.accent, borderColor: palette.accent },
+  }),
+);

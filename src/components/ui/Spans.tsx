@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { themedStyles } from '../../hooks/useTheme';
+import { links } from '../../navigation/links';
+import { serif } from '../../theme/tokens';
+import type { PassageId } from '../../types/bible';
+import type { RichText, StyledSpan } from '../../types/text';
+
+interface SpansProps {
+  text: RichText;
+  /** By default a link opens the Bible on top of the present screen. */
+  onOpenPassage?: (passage: PassageId) => void;
+}
+
+/** The runs of a rich text, to be placed inside a BookText. */
+export function Spans({ text, onOpenPassage }: SpansProps): ReactNode {
+  if (typeof text === 'string') return text;
+  return text.map((span, index) =>
+    typeof span === 'string' ? (
+      span
+    ) : (
+      <Run key={index} span={span} onOpenPassage={onOpenPassage} />
+    ),
+  );
+}
+
+function Run({
+  span: { text, style, passage },
+  onOpenPassage = target => router.push(links.passage(target)),
+}: { span: StyledSpan } & Pick<SpansProps, 'onOpenPassage'>): ReactNode {
+  const styles = useStyles();
+  if (!passage) return <Text style={style && styles[style]}>{text}</Text>;
+  return (
+    <Text
+      role="link"
+      style={[style && styles[style], styles.link]}
+      onPress={() => onOpenPassage(passage)}
+    >
+      {text}
+    </Text>
+  );
+}
+
+const useStyles = themedStyles(palette =>
+  StyleSheet.create({
+    italic: { fontFamily: serif.italic },
+    rubric: { color: palette.rubric },
+    link: { color: palette.accent, textDecorationLine: 'underline' },
+  }),
+);

@@ -1,0 +1,2 @@
+export { default } from '../../app/shell/TabsLayout';
+export { ErrorBoundary } from '../../app/shell/CrashScreen';

@@ -1,0 +1,2 @@
+export { default } from '../../app/shell/NotFoundScreen';
+export { ErrorBoundary } from '../../app/shell/CrashScreen';

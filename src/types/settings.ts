@@ -1,0 +1,14 @@
+import type { VerseId } from './bible';
+import type { CalendarId } from './calendar';
+
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+export const FONT_SIZE = { least: 14, usual: 18, most: 28 } as const;
+
+export interface Settings {
+  theme: (typeof THEME_CHOICES)[number];
+  fontSize: number;
+  /** Whether the rosary's mysteries follow the weekday. */
+  rosaryAutoSet: boolean;
+  lastReadVerseId: VerseId | null;
+  calendar: CalendarId;
+}

@@ -26,4 +26,11 @@ export const bibleQueries: Record<string, Query> = {
     const passage = read(reference, await content.getBooks());
     return passage && { passage, verses: await content.getPassage(passage) };
   },
+
+  async search(content, query) {
+    const result = await content.search(query);
+    if (result.status !== 'found') return { ...result, verseIds: [] };
+    const { books, ...rest } = result;
+    return { ...rest, verseIds: books.flatMap(book => book.verseIds) };
+  },
 };

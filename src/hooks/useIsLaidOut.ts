@@ -1,0 +1,4 @@
+/** A phone keeps the layout of a screen that is behind another. */
+export function useIsLaidOut(): boolean {
+  return true;
+}

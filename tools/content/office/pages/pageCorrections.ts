@@ -8,6 +8,7 @@ const SCANNING_SLIPS: Correction[] = [
   ['2023/nov/02/laudes', 'redimido a su pueblo.', 'redimido a su pueblo,'],
   ['2023/nov/02/laudes', '1Ts 4, 13', '1Ts 4, 14'],
   ['2023/nov/02/tercia', 'ESTA CERCA', 'ESTÁ CERCA'],
+  ['2025/ago/03/completas', 'se tú nuestro', 'sé tú nuestro'],
 ];
 
 /** A correction that no longer matches fails the build. */

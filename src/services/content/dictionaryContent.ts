@@ -1,4 +1,9 @@
-import type { DictionaryEntry, DictionaryTerm } from '../../types/dictionary';
+import { searchTerms } from '../../domain/dictionary/searchTerms';
+import type {
+  DictionaryEntry,
+  DictionaryTerm,
+  SearchableTerm,
+} from '../../types/dictionary';
 import type { ShardReader } from './shardReader';
 
 export interface DictionaryContent {
@@ -7,8 +12,33 @@ export interface DictionaryContent {
   getEntry(id: string): Promise<DictionaryEntry | null>;
 }
 
+/** Every term from A to Z, with the number of the shard that holds its entry. */
+export type DictionaryIndex = (SearchableTerm & { volume: number })[];
+
+export const DICTIONARY_INDEX = 'dictionary';
+
+export const dictionaryVolume = (volume: number): string =>
+  `dictionary_${volume}`;
+
 export function createDictionaryContent(
-  _shards: ShardReader,
+  shards: ShardReader,
 ): DictionaryContent {
-  return {} as DictionaryContent; // UNBUILT
+  const readIndex = (): Promise<DictionaryIndex> =>
+    shards.read(DICTIONARY_INDEX);
+
+  return {
+    async findTerms(query) {
+      const found = searchTerms(await readIndex(), query);
+      return found.map(({ id, term }) => ({ id, term }));
+    },
+
+    async getEntry(id) {
+      const listed = (await readIndex()).find(term => term.id === id);
+      if (!listed) return null;
+      const entries = await shards.read<DictionaryEntry[]>(
+        dictionaryVolume(listed.volume),
+      );
+      return entries.find(entry => entry.id === id) ?? null;
+    },
+  };
 }

@@ -1,3 +1,5 @@
+import { dayOfYear } from '../../domain/civilDate';
+import type { PassageId } from '../../types/bible';
 import type { LiturgicalDay } from '../../types/calendar';
 import type { DailyVerse } from '../../types/dailyVerse';
 import type { ShardReader } from './shardReader';
@@ -7,8 +9,25 @@ export interface DailyVerseContent {
   getDailyVerse(day: LiturgicalDay): Promise<DailyVerse>;
 }
 
+/** The curated list's passages; their texts follow in the same order, a page to a shard. */
+export const DAILY_VERSE_LIST = 'daily_verses';
+export const DAILY_VERSES_PER_PAGE = 100;
+
+export const dailyVersePageName = (position: number): string =>
+  `${DAILY_VERSE_LIST}_${Math.floor(position / DAILY_VERSES_PER_PAGE)}`;
+
 export function createDailyVerseContent(
-  _shards: ShardReader,
+  shards: ShardReader,
 ): DailyVerseContent {
-  return {} as DailyVerseContent; // UNBUILT
+  return {
+    async getDailyVerse({ date, dailyVerseRef }) {
+      const list = await shards.read<PassageId[]>(DAILY_VERSE_LIST);
+      const own = dailyVerseRef ? list.indexOf(dailyVerseRef) : -1;
+      const position = own >= 0 ? own : dayOfYear(date) % list.length;
+      const page = await shards.read<DailyVerse[]>(
+        dailyVersePageName(position),
+      );
+      return page[position % DAILY_VERSES_PER_PAGE];
+    },
+  };
 }

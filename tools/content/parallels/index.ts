@@ -1,11 +1,11 @@
 import type { CompileInputs, PackPart, SampleInputs } from '../types';
+import { packParallels } from './packParallels';
+import { SAMPLE_PARALLELS } from './sample';
 
-const UNBUILT: PackPart = { shards: {}, report: [] };
-
-export function compileParallels(_inputs: CompileInputs): PackPart {
-  return UNBUILT;
+export function compileParallels({ bible }: CompileInputs): PackPart {
+  return { shards: packParallels(new Map(), bible), report: [] };
 }
 
-export function sampleParallels(_inputs: SampleInputs): PackPart {
-  return UNBUILT;
+export function sampleParallels({ bible }: SampleInputs): PackPart {
+  return { shards: packParallels(SAMPLE_PARALLELS, bible), report: [] };
 }

@@ -11,7 +11,6 @@ function isCalledUpon(before: string, after: string): boolean {
     return false;
   if (/^, (?:el |nuestro |Dios de Israel, (?:dice|ha))/.test(after))
     return false;
-  if (/^ Dios, \p{L}+,? /u.test(after) && /[“‘«]$/.test(before)) return true;
   if (before.endsWith('¡')) return /^[,!]/.test(after);
   if (before.endsWith(', ')) {
     return !APPOSITION.test(before) && !after.startsWith(' Dios');
@@ -26,9 +25,9 @@ const opensSentence = (before: string): boolean =>
 /** The liturgy does not say the divine name: "el Señor" takes its place, as grammar asks. */
 export function withTheLord(text: string): string {
   return text
-    .replace(/Señor,? Yahvé(?: Dios)?/g, 'Señor Dios')
+    .replace(/Señor,? Yahvé(?: Dios)?|Yahvé, Señor(?=[,!])/g, 'Señor Dios')
     .replace(
-      /(?<!dice )Yahvé, el Señor,|Yahvé, (?:el )?Señor(?=[,.;:!])/g,
+      /(?<!dice )Yahvé, el Señor,|Yahvé, el Señor(?=[,.;:!])/g,
       'Yahvé Dios',
     )
     .replace(new RegExp(NAME, 'g'), (_, at: number, whole: string) => {

@@ -6,7 +6,6 @@ type ByPlace<Value> = Record<Place, Value | undefined>;
 
 const CYRIL =
   'cyril_constantine_the_philosopher_monk_and_methodius_michael_of_thessaloniki_bishop';
-const TIMOTHY = 'timothy_of_ephesus_and_titus_of_crete_bishops';
 
 /** Readings that a record lacks, and the record that has them. */
 export const BORROWED_READINGS: ByPlace<string> = {
@@ -25,15 +24,17 @@ export const BORROWED_RESPONSORIES: ByPlace<Place> = {
   'ordinary_time_23_saturday first': 'ordinary_time_23_friday first',
   // The record's answers the reading of the saints of the day.
   'christmas_time_january_2 second': 'christmas_time_january_4 second',
+  // It has the id of a weekday's, and speaks of baptism. This one is on wisdom.
+  'thomas_aquinas_priest second': 'ordinary_time_30_friday first',
   // Both are those of the weekday on which the record was captured.
-  [`${CYRIL} first`]: `${TIMOTHY} second`,
+  [`${CYRIL} first`]: 'ordinary_time_27_tuesday first',
   [`${CYRIL} second`]: 'boniface_of_mainz_bishop second',
 };
 
 /** Second readings to be taken from `office-readings`, heading and all. */
 export const OLD_SECOND_READINGS: Record<string, number | undefined> = {
   // A weekday's heading overwrote theirs; the responsory is still their own.
-  [TIMOTHY]: 17,
+  timothy_of_ephesus_and_titus_of_crete_bishops: 17,
   // The map misses it, as its title was reworded.
   easter_time_2_friday: 123,
   // The record holds the reading of the saints of the day.

@@ -10,7 +10,7 @@ export interface Reading extends PrayerSection<ReadingKind> {
 
 export interface LectionaryDay {
   id: string;
-  /** In the order proclaimed. */
+  /** In the order proclaimed. A kind may recur: a sequence is an `acclamation`, and the Vigil has seven `first`. */
   readings: Reading[];
 }
 
@@ -24,9 +24,11 @@ export type MassSectionKey =
   /** A rite that only Good Friday or the Vigil has. */
   | 'rite';
 
+export type MassSection = PrayerSection<MassSectionKey>;
+
 export interface MissalDay {
   id: string;
   /** Set where the Mass is not named after the day: the Lord's Supper, the Vigil. */
   title?: string;
-  sections: PrayerSection<MassSectionKey>[];
+  sections: MassSection[];
 }

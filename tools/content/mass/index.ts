@@ -1,16 +1,65 @@
-import type { CompileInputs, MassPart, SampleInputs } from '../types';
+import type { Citation } from '../../../src/types/text';
+import type {
+  CalendarDay,
+  CompileInputs,
+  MassPart,
+  SampleInputs,
+} from '../types';
+import { readingsOfDay } from './lectionary/readingsOfDay';
+import { memoise } from './memoise';
+import { massOfDay } from './missal/massOfDay';
+import { packBook, type DayTexts } from './packBook';
+import { sampleMassOf, sampleReadingsOf } from './sample';
+import { openBook } from './source/book';
+import { verifyMass, verifyReadings } from './verify';
 
-const UNBUILT: MassPart = {
-  shards: {},
-  report: [],
-  lectionaryId: () => '',
-  missalId: () => '',
-};
-
-export function compileMass(_inputs: CompileInputs): MassPart {
-  return UNBUILT;
+function packMass(
+  days: CalendarDay[],
+  readingsOf: (day: CalendarDay) => DayTexts,
+  massOf: (day: CalendarDay) => DayTexts,
+): MassPart {
+  const lectionary = packBook('lectionary', days, day =>
+    verifyReadings(readingsOf(day), day),
+  );
+  const missal = packBook('missal', days, day => verifyMass(massOf(day), day));
+  return {
+    shards: { ...lectionary.shards, ...missal.shards },
+    report: [lectionary.summary, missal.summary],
+    lectionaryId: lectionary.idOf,
+    missalId: missal.idOf,
+  };
 }
 
-export function sampleMass(_inputs: SampleInputs): MassPart {
-  return UNBUILT;
+export function compileMass({ sources, bible, days }: CompileInputs): MassPart {
+  const book = openBook(sources);
+  const unresolved = new Set<string>();
+  const citer = memoise((reference: string) =>
+    memoise((text: string): Citation => {
+      const citation = bible.citeLiturgy(reference, text);
+      if (!citation.passage) unresolved.add(reference);
+      return citation;
+    }),
+  );
+  const cite = (reference: string, text: string): Citation =>
+    citer(reference)(text);
+  const readingsOf = readingsOfDay(book, cite);
+  const part = packMass(
+    days,
+    day => ({ sections: readingsOf(day) }),
+    day => massOfDay(book, cite, day),
+  );
+
+  const unused = book.unusedCorrections();
+  if (unused.length)
+    throw new Error(
+      `Missal corrections that match nothing: ${unused.join('; ')}`,
+    );
+  const unlinked = [...unresolved].map(
+    reference => `no link for "${reference}"`,
+  );
+  return { ...part, report: [...part.report, ...unlinked] };
+}
+
+export function sampleMass({ bible, days }: SampleInputs): MassPart {
+  return packMass(days, sampleReadingsOf(bible), sampleMassOf);
 }

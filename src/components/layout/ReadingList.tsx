@@ -7,11 +7,12 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { useIsLaidOut } from '../../hooks/useIsLaidOut';
 import { useListPadding } from '../../hooks/useListPadding';
 import { useSettings } from '../../stores/settingsStore';
-import { PlaceKeeper, type ListPlace } from './placeKeeper';
+import type { ListPlace } from '../../types/listPlace';
+import { PlaceKeeper } from './placeKeeper';
 
 export interface ReadingListHandle {
   /** Puts the item at the top, or as near it as the list's end allows. */
@@ -24,13 +25,14 @@ interface ReadingListProps<Item> {
   renderItem: (item: Item, index: number) => ReactElement | null;
   /** Rows of one type are recycled into each other. */
   itemType?: (item: Item) => string;
-  initialIndex: number;
+  initialIndex?: number;
   /** The share of that item's height that starts above the top. */
   initialPast?: number;
   /** Called when another item reaches the top. */
-  onPlaceChange: (index: number) => void;
+  onPlaceChange?: (index: number) => void;
   /** Called on every move, for a caller that must return to the very point. */
   onMove?: (place: ListPlace) => void;
+  header?: ReactElement | null;
   footer?: ReactElement | null;
   ref?: Ref<ReadingListHandle>;
 }
@@ -42,7 +44,7 @@ const keyOf = (_item: unknown, index: number): string => String(index);
 
 /** A long text whose place survives a new font size, a rotation and a spell behind another screen. */
 export function ReadingList<Item>({
-  initialIndex,
+  initialIndex = 0,
   initialPast = 0,
   ref,
   ...props
@@ -58,7 +60,7 @@ export function ReadingList<Item>({
     jumpTo(index) {
       keeper.hold({ index: within(index), past: 0 });
       onMove?.(keeper.place);
-      onPlaceChange(keeper.place.index);
+      onPlaceChange?.(keeper.place.index);
     },
   }));
 
@@ -71,9 +73,10 @@ function Rows<Item>({
   itemType,
   onPlaceChange,
   onMove,
+  header,
   footer,
   keeper,
-}: Omit<ReadingListProps<Item>, 'initialIndex'> & {
+}: ReadingListProps<Item> & {
   keeper: PlaceKeeper;
 }): ReactElement {
   const { attach } = keeper;
@@ -82,7 +85,9 @@ function Rows<Item>({
   useLayoutEffect(() => keeper.hold(), [keeper, fontSize, fontScale]);
 
   // Dropped once drawn, or FlashList would go on scrolling back to that row's start.
-  const [firstDrawn, setFirstDrawn] = useState(keeper.place.index || undefined);
+  const [firstDrawn, setFirstDrawn] = useState(
+    Math.min(keeper.place.index, items.length - 1),
+  );
   const renderRow: ListRenderItem<Item> = useCallback(
     ({ item, index }) => renderItem(item, index),
     [renderItem],
@@ -97,23 +102,28 @@ function Rows<Item>({
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={itemType}
-      initialScrollIndex={firstDrawn}
+      initialScrollIndex={firstDrawn > 0 ? firstDrawn : undefined}
       drawDistance={DRAW_DISTANCE}
       contentContainerStyle={useListPadding()}
+      ListHeaderComponent={header}
       ListFooterComponent={footer}
       onCommitLayoutEffect={() => {
-        setFirstDrawn(undefined);
+        setFirstDrawn(0);
         keeper.onLayout();
       }}
+      keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onScrollBeginDrag={keeper.release}
+      onScrollBeginDrag={() => {
+        keeper.release();
+        Keyboard.dismiss();
+      }}
       onTouchMove={keeper.release}
       {...{ onWheel: keeper.release }}
       onScroll={({ nativeEvent }) => {
         const before = keeper.place.index;
         if (!keeper.onScroll(nativeEvent.contentOffset.y)) return;
         onMove?.(keeper.place);
-        if (keeper.place.index !== before) onPlaceChange(keeper.place.index);
+        if (keeper.place.index !== before) onPlaceChange?.(keeper.place.index);
       }}
     />
   );

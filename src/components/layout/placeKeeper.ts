@@ -1,10 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-
-/** The item at the top, and the share of its height that has scrolled past. */
-export interface ListPlace {
-  index: number;
-  past: number;
-}
+import type { ListPlace } from '../../types/listPlace';
 
 type List = Pick<
   FlashListRef<unknown>,
@@ -80,7 +75,8 @@ export class PlaceKeeper {
     if (target !== this.target) {
       this.target = target;
       this.release();
-      this.holding = setTimeout(this.release, SETTLED_MS);
+      // Nothing can move the very top.
+      if (target > 0) this.holding = setTimeout(this.release, SETTLED_MS);
     }
     this.list.scrollToOffset({ offset: target, animated: false });
   }
@@ -90,7 +86,7 @@ function placeAt(list: List, offset: number, near: number): ListPlace {
   const top = offset - list.getFirstItemOffset();
   const startOf = (index: number): number =>
     list.getLayout(index)?.y ?? Infinity;
-  let index = near;
+  let index = list.getLayout(near) ? near : 0;
   while (index > 0 && startOf(index) > top + SLIVER) index--;
   while (startOf(index + 1) <= top + SLIVER) index++;
   const height = list.getLayout(index)?.height;

@@ -1,2 +1,4 @@
-export { default } from '../../../app/shell/NotFoundScreen';
+export { default } from '../../../app/bible/BibleLayout';
 export { ErrorBoundary } from '../../../app/shell/CrashScreen';
+
+export const unstable_settings = { anchor: 'index' };

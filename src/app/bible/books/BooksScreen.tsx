@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { ReadingList } from '../../../components/layout/ReadingList';
+import { Screen } from '../../../components/layout/Screen';
+import { Card } from '../../../components/ui/Card';
+import { IconButton } from '../../../components/ui/IconButton';
+import { Loaded } from '../../../components/ui/Loaded';
+import { SearchField } from '../../../components/ui/SearchField';
+import { bibleWords } from '../../../constants/words/bible';
+import { filterBooks } from '../../../domain/books';
+import { lookUpReference } from '../../../domain/reference/lookUpReference';
+import { useBooks } from '../../../hooks/bible/useBibleContent';
+import { links } from '../../../navigation/links';
+import type { Book } from '../../../types/bible';
+import { openSoleChoice, ReferenceChoices } from '../ReferenceChoices';
+import { BookRow } from './BookRow';
+import { GoOnCard } from './GoOnCard';
+
+const words = bibleWords.books;
+
+export default function BooksScreen(): ReactElement {
+  const books = useBooks();
+  return (
+    <Screen
+      title={bibleWords.title}
+      onBack={null}
+      actions={
+        <IconButton
+          glyph={Search}
+          label={bibleWords.search.title}
+          onPress={() => router.push(links.search())}
+        />
+      }
+    >
+      <Loaded query={books}>{all => <BookFinder books={all} />}</Loaded>
+    </Screen>
+  );
+}
+
+function BookFinder({ books }: { books: Book[] }): ReactElement {
+  const [typed, setTyped] = useState('');
+  const query = typed.trim();
+  const shown = query ? filterBooks(books, query) : books;
+  const lookup = lookUpReference(query, books);
+  const isReference = lookup.status !== 'notAReference';
+  return (
+    <>
+      <SearchField
+        label={words.filter}
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={() => openSoleChoice(lookup)}
+      />
+      <ReadingList
+        key={query}
+        items={shown}
+        renderItem={(book, index) => (
+          <BookRow
+            book={book}
+            opensTestament={shown[index - 1]?.testament !== book.testament}
+          />
+        )}
+        header={
+          query ? (
+            <ReferenceChoices lookup={lookup} />
+          ) : (
+            <GoOnCard books={books} />
+          )
+        }
+        footer={
+          query && !isReference ? (
+            <Card
+              glyph={Search}
+              title={words.searchFor(query)}
+              detail={shown.length ? undefined : words.none}
+              onPress={() => router.push(links.search(query))}
+            />
+          ) : null
+        }
+      />
+    </>
+  );
+}

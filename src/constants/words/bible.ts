@@ -1,0 +1,69 @@
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '../../domain/search/query';
+import { counted } from './counted';
+
+export const bibleWords = {
+  title: 'Biblia',
+  edition: 'Traducción de Mons. Juan Straubinger',
+  books: {
+    filter: 'Libro o cita: Jn 3,16',
+    testaments: { OT: 'Antiguo Testamento', NT: 'Nuevo Testamento' },
+    chapters: (count: number): string => counted(count, 'capítulo'),
+    psalms: (count: number): string => counted(count, 'salmo'),
+    psalmNumbers: 'Entre paréntesis, la numeración hebrea.',
+    goOn: 'Seguir leyendo',
+    none: 'Ningún libro tiene ese nombre.',
+    searchFor: (query: string): string => `Buscar «${query}» en el texto`,
+    goTo: (label: string): string => `Ir a ${label}`,
+  },
+  missing: {
+    book: 'Este libro no existe',
+    passage: 'Este pasaje no existe',
+    hint: 'Revisa la cita: la numeración de esta Biblia sigue la Vulgata.',
+    seeBooks: 'Ver los libros',
+  },
+  reader: {
+    previous: 'Capítulo anterior',
+    next: 'Capítulo siguiente',
+    from: (label: string): string => `Desde ${label}`,
+    goOn: 'Continuar la lectura',
+    continues: 'El pasaje señalado continúa aquí',
+    verse: (number: number): string => `Versículo ${number}`,
+    marked: 'Pasaje señalado',
+    markers: {
+      quotation: 'Con una cita',
+      parallel: 'Con un pasaje paralelo',
+      related: 'Con pasajes relacionados',
+    },
+  },
+  sheet: {
+    copy: 'Copiar',
+    copied: (label: string): string => `Se ha copiado ${label}.`,
+    copyFailed: 'No se pudo copiar el versículo.',
+    quoted: (text: string, label: string): string => `«${text}» (${label})`,
+    parallels: 'Paralelos',
+    noParallels: 'Este versículo no tiene paralelos.',
+    more: (count: number): string => `Ver ${count} más`,
+    kinds: {
+      quotation: 'Cita',
+      parallel: 'Pasaje paralelo',
+      related: 'Relacionado',
+    },
+    unresolved: 'No está en esta Biblia.',
+    footnote: 'Comentario de Straubinger',
+  },
+  search: {
+    title: 'Buscar en la Biblia',
+    field: 'Palabras o cita',
+    tooShort: `Escribe al menos ${MIN_QUERY_LENGTH} caracteres`,
+    howTo:
+      'No importan las tildes ni las mayúsculas, y basta el comienzo de cada palabra. Para una frase exacta, usa comillas: "pan de vida".',
+    tooLong: 'La búsqueda es demasiado larga',
+    tooLongHint: `Caben ${MAX_QUERY_LENGTH} caracteres. Deja solo las palabras principales.`,
+    none: 'Ningún versículo coincide',
+    noneHint:
+      'Prueba con menos palabras o solo con su comienzo. En el Antiguo Testamento esta traducción suele decir «Yahvé» donde la liturgia dice «Señor».',
+    verses: (count: number): string => counted(count, 'versículo'),
+    allBooks: 'Todos los libros',
+    chooseBook: 'Elegir un libro',
+  },
+};

@@ -1,0 +1,42 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+const PAUSE_MS = 400;
+
+interface DeferredSave {
+  /** Replaces the save that is waiting. */
+  defer(save: () => void): void;
+  flush(): void;
+}
+
+function createDeferredSave(): DeferredSave {
+  let waiting: (() => void) | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function flush(): void {
+    clearTimeout(timer);
+    const save = waiting;
+    waiting = undefined;
+    save?.();
+  }
+  return {
+    flush,
+    defer(save) {
+      waiting = save;
+      clearTimeout(timer);
+      timer = setTimeout(flush, PAUSE_MS);
+    },
+  };
+}
+
+/** Saves after a pause, or at once when the screen closes or the app is left. */
+export function useDeferredSave(): DeferredSave {
+  const [saver] = useState(createDeferredSave);
+  useEffect(() => {
+    const leaving = AppState.addEventListener('change', saver.flush);
+    return () => {
+      leaving.remove();
+      saver.flush();
+    };
+  }, [saver]);
+  return saver;
+}

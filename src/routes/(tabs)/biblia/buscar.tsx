@@ -1,0 +1,2 @@
+export { default } from '../../../app/bible/search/SearchScreen';
+export { ErrorBoundary } from '../../../app/shell/CrashScreen';

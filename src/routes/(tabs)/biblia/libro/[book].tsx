@@ -1,0 +1,2 @@
+export { default } from '../../../../app/bible/books/ChaptersScreen';
+export { ErrorBoundary } from '../../../../app/shell/CrashScreen';

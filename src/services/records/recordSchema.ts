@@ -1,0 +1,30 @@
+import * as z from 'zod/mini';
+import { MAX_NOTE_UNITS } from '../../domain/noteBody';
+import { HIGHLIGHT_COLOURS, type UserRecord } from '../../types/records';
+
+const instant = z.iso.datetime();
+const common = {
+  id: z.string(),
+  verseId: z.string().check(z.regex(/^\w{3}\.\d+\.\d+$/)),
+  createdAt: instant,
+};
+
+export const draftSchema = z.string().check(z.maxLength(MAX_NOTE_UNITS));
+
+export const recordSchema: z.ZodMiniType<UserRecord> = z.discriminatedUnion(
+  'kind',
+  [
+    z.object({ ...common, kind: z.literal('bookmark') }),
+    z.object({
+      ...common,
+      kind: z.literal('highlight'),
+      colour: z.enum(HIGHLIGHT_COLOURS),
+    }),
+    z.object({
+      ...common,
+      kind: z.literal('note'),
+      body: draftSchema.check(z.minLength(1)),
+      updatedAt: instant,
+    }),
+  ],
+);

@@ -23,7 +23,7 @@ const SHORTEST_BEGINNING = 2;
 /** A name reduced to its ordinal and letters: "I Corintios" is "1corintios". */
 export function bookKey(name: string): string {
   const words = foldText(name)
-    .split(/[\s.,:()]+/)
+    .split(/[\s.,:()-]+/)
     .filter(word => word && !FILLER.has(word));
   // "1 R" is Kings, not an ordinal "1r"; the "S." of "S. Juan" is no name.
   const last = words.length - 1;

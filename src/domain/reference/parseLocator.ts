@@ -16,7 +16,7 @@ interface Token {
 
 const TOKEN = /([^\d]*)(\d{1,3})(?!\d)(?:\s?(ss?)\b)?/y;
 /** Verse letters ("4bc", "17b. a") say which part of a verse is read; the link opens all of it. */
-const VERSE_LETTERS = /[a-h]+\b/g;
+const VERSE_LETTERS = /\b[a-n]{1,5}\b/g;
 
 function tokenise(locator: string): Token[] | null {
   // Where a colon follows the chapter, a comma lists verses: "3:16,18".
@@ -42,7 +42,7 @@ function tokenise(locator: string): Token[] | null {
     });
     end = TOKEN.lastIndex;
   }
-  const rest = text.slice(end).replace(/\by ss?\b/, '');
+  const rest = text.slice(end).replace(/\by\b( ss?\b)?/, '');
   return tokens.length && !/[^\s;,.:-]/.test(rest.replace(VERSE_LETTERS, ''))
     ? tokens
     : null;

@@ -37,11 +37,14 @@ function psalmReference(book: Book, locator: string): Reference | null {
   if (half) {
     const hebrew = hebrewPsalmNumbers(Number(half[1]))[half[2] === 'a' ? 0 : 1];
     const halves = ranges.map(range =>
-      range.chapter === Number(half[1])
-        ? { ...range, chapter: hebrew, lastChapter: hebrew }
+      range.chapter === Number(half[1]) &&
+      (range.verse ?? 0) <= UNEVEN_PSALMS[hebrew]!
+        ? asHebrewPsalms([
+            { ...range, chapter: hebrew, lastChapter: hebrew },
+          ])[0]
         : range,
     );
-    return { book, ranges: asHebrewPsalms(halves), isPsalmCertain: true };
+    return { book, ranges: halves, isPsalmCertain: true };
   }
   return {
     book,
@@ -75,9 +78,11 @@ export function asHebrewPsalms(ranges: readonly CitedRange[]): CitedRange[] {
   });
 }
 
-/** Drops "(R.: 4bc)", a psalm's second number and "cf.". */
+/** Drops "(R.: 4bc)", a psalm's second number, "cf." and any further book. */
 function withoutAsides(locator: string): string {
-  return locator.replace(/[([][^)\]]*([)\]]\d*|$)|\bcfr?\b\.?|[)\]]/g, ' ');
+  return locator
+    .replace(/[([][^)\]]*([)\]]\d*|$)|\bcfr?\b\.?|[)\]]/g, ' ')
+    .replace(NEXT_BOOK, '');
 }
 
 /**
@@ -93,7 +98,7 @@ export function parseReference(
   const plain = foldText(text)
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
-    .replace(/^[ ([]+/, '');
+    .replace(/^[^a-z\d]+/, '');
   const [, name, rest] = NAME_AND_LOCATOR.exec(plain) ?? [];
   if (!name) return [];
   const references: Reference[] = [];
@@ -105,7 +110,7 @@ export function parseReference(
       if (psalm) references.push(psalm);
       continue;
     }
-    const ranges = parseLocator(withoutAsides(rest).replace(NEXT_BOOK, ''), {
+    const ranges = parseLocator(withoutAsides(rest), {
       chapters: book.chapters,
       staysInChapter: false,
       listsVersesAfterSemicolon,

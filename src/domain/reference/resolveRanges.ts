@@ -71,6 +71,19 @@ function resolveRange(book: Book, cited: CitedRange): VerseRange[] | Fault {
   return compareAddresses(from, to) > 0 ? { cause: 'order' } : [{ from, to }];
 }
 
+/** Joins what touches: "7-8a. 8b-9. 10" is 7-10. */
+function append(ranges: VerseRange[], next: VerseRange): void {
+  const last: VerseRange | undefined = ranges[ranges.length - 1];
+  const touches =
+    last &&
+    !last.isChapter &&
+    !next.isChapter &&
+    compareAddresses(last.from, next.from) <= 0 &&
+    compareAddresses(next.from, { ...last.to, verse: last.to.verse + 1 }) <= 0;
+  if (!touches) ranges.push(next);
+  else if (compareAddresses(last.to, next.to) < 0) last.to = next.to;
+}
+
 /** The verses that cited ranges open in this Bible's numbering, or the first fault. */
 export function resolveRanges(
   book: Book,
@@ -80,7 +93,7 @@ export function resolveRanges(
   for (const range of cited) {
     const resolved = resolveRange(book, range);
     if ('cause' in resolved) return resolved;
-    ranges.push(...resolved);
+    resolved.forEach(next => append(ranges, next));
   }
   return ranges;
 }

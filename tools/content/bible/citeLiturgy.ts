@@ -12,6 +12,7 @@ import {
 import { addressOf } from '../../../src/domain/verseId';
 import type { Book, PassageId } from '../../../src/types/bible';
 import { toOurVerse, type Numbering } from './numbering';
+import { tidyCitation } from './tidyCitation';
 
 const GREEK_BOOKS = ['TOB', 'JDT', 'WIS', 'SIR', 'BAR', '1MA', '2MA'];
 
@@ -21,10 +22,13 @@ function renumbered(
 ): CitedRange[] {
   return ranges.map(range => {
     if (range.verse === undefined) return range;
-    const [from, to] = [
-      `${range.chapter}.${range.verse}`,
-      `${range.lastChapter}.${range.lastVerse}`,
-    ].map(place => addressOf(toOurVerse(`${book.id}.${place}`, numbering)));
+    const start = `${book.id}.${range.chapter}.${range.verse}`;
+    const end = `${book.id}.${range.lastChapter}.${range.lastVerse}`;
+    // A single verse opens where most of its words are.
+    const from = addressOf(
+      toOurVerse(start, numbering, start === end ? 'main' : 'first'),
+    );
+    const to = addressOf(toOurVerse(end, numbering, 'last'));
     return {
       chapter: from.chapter,
       verse: from.verse,
@@ -42,28 +46,36 @@ function liturgicalPsalm(range: CitedRange): CitedRange {
     : range;
 }
 
+function readingsOf(reference: Reference): CitedRange[][] {
+  const { book, ranges, isPsalmCertain } = reference;
+  if (book.id === 'PSA') {
+    return [
+      ranges.map(liturgicalPsalm),
+      ranges,
+      ...(isPsalmCertain ? [] : [asHebrewPsalms(ranges)]),
+    ];
+  }
+  // The liturgy counts the Greek canticles of Daniel 3, as this Bible does.
+  if (book.id === 'DAN' && ranges[0].chapter === 3)
+    return [ranges, renumbered(reference, 'hebrew')];
+  return GREEK_BOOKS.includes(book.id)
+    ? [renumbered(reference, 'greek'), ranges]
+    : [renumbered(reference, 'hebrew'), ranges, renumbered(reference, 'kjv')];
+}
+
 /** The passages that a liturgical citation may mean, the likeliest first. */
 export function liturgicalPassages(
   citation: string,
   books: Book[],
 ): PassageId[] {
-  return parseReference(citation, books, {
+  const references = parseReference(tidyCitation(citation), books, {
     listsVersesAfterSemicolon: true,
-  }).flatMap(reference => {
-    const { book, ranges } = reference;
-    const readings =
-      book.id === 'PSA'
-        ? [ranges.map(liturgicalPsalm), asHebrewPsalms(ranges)]
-        : [
-            renumbered(
-              reference,
-              GREEK_BOOKS.includes(book.id) ? 'greek' : 'hebrew',
-            ),
-            ranges,
-          ];
-    return readings.flatMap(reading => {
-      const resolved = resolveRanges(book, reading);
-      return 'cause' in resolved ? [] : [passageIdOf(resolved)];
-    });
   });
+  const passages = references.flatMap(reference =>
+    readingsOf(reference).flatMap(reading => {
+      const resolved = resolveRanges(reference.book, reading);
+      return 'cause' in resolved ? [] : [passageIdOf(resolved)];
+    }),
+  );
+  return [...new Set(passages)];
 }

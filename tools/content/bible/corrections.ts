@@ -10,6 +10,8 @@ type Correction = [
 
 const SYMBOL_DASH = 'A dash set in the Symbol font';
 const STRAY = 'A stray character';
+const MISREAD = 'Misread by the scanner';
+const MISPLACED = 'Punctuation on the wrong side of a verse number';
 const SKIPPED = 'The brackets of a verse that the translator leaves out';
 
 /** Each row mends the first match in one verse's OSIS. */
@@ -22,6 +24,30 @@ const CORRECTIONS: Correction[] = [
   ['MRK.9.44', /^\](.*)\. $/, '$1', SKIPPED],
   ['MRK.9.45', / \[ $/, '', SKIPPED],
   ['MRK.9.46', '].', '', SKIPPED],
+  ['JHN.5.3', / \[ $/, '', MISPLACED],
+  ['JHN.5.4', 'Porque un', '[Porque un', MISPLACED],
+  ['ROM.16.23', / \[ $/, '', MISPLACED],
+  ['ROM.16.24', 'La gracia', '[La gracia', MISPLACED],
+  ['1PE.2.24', 'sanados”', 'sanados”;', MISPLACED],
+  ['1PE.2.25', /^; /, '', MISPLACED],
+  ['1TH.1.1', '</note>.', '</note>', STRAY],
+  ['2TI.4.1', '</note>.', '</note>', STRAY],
+  ['TIT.1.1', '</note>.', '</note>', STRAY],
+  ['HEB.1.1', '</note>.', '</note>', STRAY],
+  ['PSA.58.8', ':..', ':', STRAY],
+  ['HOS.6.3', 'y-no', 'y no', STRAY],
+  ['GAL.5.15', '(os mord', 'os mord', STRAY],
+  [
+    'MAT.18.7',
+    '</note>Porque',
+    '</note>! Porque',
+    'The exclamation is left open',
+  ],
+  ['JOB.38.39', 'Ieoncillos', 'leoncillos', MISREAD],
+  ['HOS.8.3', 'lsrael', 'Israel', MISREAD],
+  ['AMO.6.1', ' m Sión', ' en Sión', MISREAD],
+  ['2SA.6.8', 'aquel sito', 'aquel sitio', MISREAD],
+  ['EZK.32.13', 'Exterrninaré', 'Exterminaré', MISREAD],
   [
     'JHN.18.24',
     /\[<hi.*?\]/,

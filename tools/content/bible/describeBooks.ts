@@ -20,7 +20,7 @@ function findElsewhere(book: Book, chapters: Chapter[]): Book['elsewhere'] {
   for (const numbering of ['hebrew', 'kjv'] as const) {
     for (const [theirs, ours] of differencesOf(numbering)) {
       if (!theirs.startsWith(book.id)) continue;
-      const [from, to] = [addressOf(theirs), addressOf(ours)];
+      const [from, to] = [addressOf(theirs), addressOf(ours.main)];
       if (
         !hasVerse(book, from.chapter, from.verse) &&
         hasVerse(book, to.chapter, to.verse)

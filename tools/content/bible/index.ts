@@ -11,6 +11,7 @@ import { richTextOf } from './inlineText';
 import { layOut } from './layOut';
 import { linkFootnote } from './linkFootnote';
 import { packBible } from './packBible';
+import { createPassagePicker } from './pickByWords';
 import { sampleChapters } from './sampleChapters';
 import { readSwordModule, type SourceChapter } from './swordModule';
 
@@ -23,6 +24,7 @@ function assemble(source: SourceChapter[]): BiblePart {
   );
   const versesOf = (passage: PassageId): Verse[] =>
     verseIdsOf(passage, books).map(id => verses.get(id)!);
+  const pickByWords = createPassagePicker(versesOf);
 
   const footnoteCitations = new Map<VerseId, PassageId[]>();
   const footnotes: FootnoteShard = laidOut.map(({ notes }) =>
@@ -56,10 +58,14 @@ function assemble(source: SourceChapter[]): BiblePart {
           passage: found.status === 'found' ? found.choices[0].passage : null,
         };
       },
-      citeLiturgy: label => ({
-        label,
-        passage: liturgicalPassages(label, books)[0] ?? null,
-      }),
+      citeLiturgy(label, text) {
+        const passages = liturgicalPassages(label, books);
+        const passage =
+          text && passages.length > 1
+            ? pickByWords(passages, text)
+            : passages[0];
+        return { label, passage: passage ?? null };
+      },
     },
   };
 }

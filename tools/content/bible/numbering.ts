@@ -1,25 +1,41 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { chapterIdOf } from '../../../src/domain/verseId';
 import type { VerseId } from '../../../src/types/bible';
 
 /** `greek` covers the deuterocanonical books; `kjv` and `hebrew` the others. */
 export type Numbering = 'kjv' | 'hebrew' | 'greek';
 
-const tables = new Map<Numbering, Map<VerseId, VerseId>>();
+/** Our verses for one of theirs: `main` holds most of its words, which run from `first` to `last`. */
+export type Counterpart = Record<'main' | 'first' | 'last', VerseId>;
 
-/** The verses whose number differs from ours. */
-export function differencesOf(numbering: Numbering): Map<VerseId, VerseId> {
+const tables = new Map<Numbering, Map<VerseId, Counterpart>>();
+
+function readRow(row: string): [VerseId, Counterpart] {
+  const [theirs, main, span] = row.split('\t');
+  const [first, last] = span
+    ? span.split('-').map(verse => `${chapterIdOf(main)}.${verse}`)
+    : [main, main];
+  return [theirs, { main, first, last }];
+}
+
+/** The verses whose number or extent differs from ours. */
+export function differencesOf(numbering: Numbering): Map<VerseId, Counterpart> {
   let table = tables.get(numbering);
   if (!table) {
     const file = join(__dirname, 'tables', `${numbering}-to-platense.tsv`);
-    const rows = readFileSync(file, 'utf8').trim().split('\n').slice(1);
-    table = new Map(rows.map(row => row.split('\t') as [VerseId, VerseId]));
+    const rows = readFileSync(file, 'utf8').trim().split(/\r?\n/).slice(1);
+    table = new Map(rows.map(readRow));
     tables.set(numbering, table);
   }
   return table;
 }
 
 /** Our id for a verse of another numbering, with USFM book codes. It does not check that the verse exists. */
-export function toOurVerse(verseId: VerseId, numbering: Numbering): VerseId {
-  return differencesOf(numbering).get(verseId) ?? verseId;
+export function toOurVerse(
+  verseId: VerseId,
+  numbering: Numbering,
+  part: keyof Counterpart = 'main',
+): VerseId {
+  return differencesOf(numbering).get(verseId)?.[part] ?? verseId;
 }

@@ -1,4 +1,11 @@
-import { ITALIC_OFF, ITALIC_ON, tidy, withoutItalics } from './inlineText';
+import {
+  ITALIC_OFF,
+  ITALIC_ON,
+  partLemmas,
+  partSuppliedWords,
+  tidy,
+  withoutItalics,
+} from './inlineText';
 
 /** A verse's text between two breaks, with its italics still marked. */
 export interface Piece {
@@ -16,6 +23,8 @@ export interface ParsedSlot {
 }
 
 const NOTE = /<note[^>]*>(.*?)<\/note>/gs;
+/** The Song of Songs names who speaks in the same markup as a section's heading. */
+const SPEAKER = /^(Espos[ao]|Coro)( o \p{L}+)?$/u;
 const BREAK_RANK = ['none', 'line', 'paragraph', 'strophe'];
 const TITLE_KINDS: Record<string, Piece['kind'] | undefined> = {
   'x-ms': 'heading',
@@ -41,7 +50,12 @@ export function parseSlots(slots: string[], chapterId: string): ParsedSlot[] {
 
     function breakAt(next: Piece['opens']): void {
       if (withoutItalics(text).trim()) {
-        pieces.push({ kind, text: tidy(text), opens, isVerseLine });
+        pieces.push({
+          kind: kind === 'heading' && SPEAKER.test(text) ? 'subheading' : kind,
+          text: partSuppliedWords(tidy(text)),
+          opens,
+          isVerseLine,
+        });
         opens = 'none';
       }
       text = '';
@@ -68,7 +82,7 @@ export function parseSlots(slots: string[], chapterId: string): ParsedSlot[] {
     }
 
     const body = markItalics(slot).replace(NOTE, (_, note: string) => {
-      notes.push(tidy(note.replace(/<\/?reference[^>]*>/g, '')));
+      notes.push(tidy(partLemmas(note.replace(/<\/?reference[^>]*>/g, ''))));
       return '';
     });
     for (const part of body.split(/(<[^>]*>)/)) {

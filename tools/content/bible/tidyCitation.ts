@@ -1,0 +1,50 @@
+type Rule = [pattern: RegExp, replacement: string];
+
+/** The scanned lectionary reads 1 as l or I, 0 as O, and I as l. */
+const MISREADINGS: Rule[] = [
+  [/\bl(?=s \d)/, 'I'],
+  [/(?<=[\s,.-])[lI]O\b/g, '10'],
+  [/(?<=[\s,.-][1-9])l(?=,)/g, '1'],
+  [/(?<=\d, ?)l(?=[a-h\d]*\b)/g, '1'],
+  [/-Hab\b/, '-11ab'],
+  [/^Ssl\b|^Sal Ps\b/, 'Sal'],
+  [/\bEdo\b/, 'Eclo'],
+];
+
+const SURROUNDINGS: Rule[] = [
+  // "Salmo 50: Misericordia, Dios mío" and "Salmo 7-II"
+  [/(?<=\d.*):\s*(?![a-z]{0,2}\.?\s*\d)[^()]*(\([^)]*\).*)?$/, ''],
+  [/(?<=[\dA-Ba-h])\s*[\s-][IVX]+\s*$/, ''],
+  [/^Sal(mo)? 18 ?A$/, 'Sal 18,1-7'],
+  [/^Sal(mo)? 18 ?B$/, 'Sal 18,8-15'],
+  [/^C[áa]ntico:? (?=(\d )?\p{Lu})/u, ''],
+  [/\s+del apóstol san Juan(?<=Apocalipsis.*)/, ''],
+  // A heading's book, and then the citation's own: "Del libro de Rut Rut 2, 1"
+  [
+    /^\W*(Del?|Lectura|Comienz[ao])\b\D*?[\p{Ll}] ?(?=([1-3] ?)?\p{Lu}\p{Ll}{0,3}\.? \d)(?<! (de|del|san|a|profeta|los) ?)/u,
+    '',
+  ],
+];
+
+/** The Greek parts of Esther, cited by letters on a Hebrew verse, stand at the book's end here. */
+const ESTHER_ADDITIONS: [cited: RegExp, ours: string][] = [
+  [/^1, ?1[a-r]/, '11,2-12,6'],
+  [/^3, ?13[a-h]/, '13,1-7'],
+  [/^4, ?17[a-i]\b/, '13,8-18'],
+  [/^4, ?17[a-z]/, '14,1-19'],
+  [/^5, ?[12][a-p]/, '15,4-19'],
+  [/^8, ?12[a-z]/, '16'],
+  [/^10, ?3[a-l]/, '10,4-11,1'],
+];
+
+/** Reduces a citation as a liturgical book prints it to one that the parser reads. */
+export function tidyCitation(citation: string): string {
+  const plain = citation.replace(/\s+/g, ' ').trim();
+  const locator = /\bEst(?:er)?\.? ?(\d.*)/.exec(plain)?.[1] ?? '';
+  const addition = ESTHER_ADDITIONS.find(([cited]) => cited.test(locator));
+  if (addition) return `Est ${addition[1]}`;
+  return [...MISREADINGS, ...SURROUNDINGS].reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    plain,
+  );
+}

@@ -1,4 +1,5 @@
-import { ALL_SOULS, type DraftDay, type Observance } from './draft';
+import { ALL_SOULS } from '../office/officeIds';
+import type { DraftDay, Observance } from './draft';
 
 // "Norms" are the Universal Norms on the Liturgical Year and the Calendar.
 

@@ -29,16 +29,3 @@ export interface DraftDay extends Pick<
   psalterWeek: PsalterWeek;
   observance: Observance;
 }
-
-export const ALL_SOULS = 'commemoration_of_all_the_faithful_departed';
-
-/** The last part of a weekday's id, from Sunday. */
-export const DAY_IDS = [
-  'sunday',
-  'monday',
-  'tuesday',
-  'wednesday',
-  'thursday',
-  'friday',
-  'saturday',
-];

@@ -1,5 +1,6 @@
 import type { Evening } from '../../../src/types/calendar';
-import { ALL_SOULS, type DraftDay, type Observance } from './draft';
+import { ALL_SOULS } from '../office/officeIds';
+import type { DraftDay, Observance } from './draft';
 import { christmasOctaveTitle, titleOf } from './titles';
 
 const ORDINARY_SUNDAY_PRECEDENCE = 6;

@@ -7,7 +7,8 @@ import type {
   Rank,
   Season,
 } from '../../../src/types/calendar';
-import { DAY_IDS, type DraftDay, type Observance } from './draft';
+import { WEEKDAYS } from '../office/officeIds';
+import type { DraftDay, Observance } from './draft';
 
 const ON_SUNDAY = { ascensionOnSunday: true, corpusChristiOnSunday: true };
 const OPTIONS = {
@@ -51,7 +52,7 @@ function weekdayIdOf(entry: RomcalDay, season: Season): string {
     (season === 'ordinary' && entry.id !== 'sunday_of_the_word_of_god');
   const prefix = WEEKDAY_PREFIXES[season];
   return coversWeekday && prefix
-    ? `${prefix}_${weekOfSeason}_${DAY_IDS[dayOfWeek]}`
+    ? `${prefix}_${weekOfSeason}_${WEEKDAYS[dayOfWeek]}`
     : entry.id;
 }
 

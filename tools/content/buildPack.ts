@@ -11,16 +11,16 @@ export interface BuildOptions {
   /** `realOrSample` settles for the sample pack when a source is nowhere to be had. */
   kind: 'real' | 'sample' | 'realOrSample';
   sources: SourceOptions;
+  /** Loaded late, so that an unchanged pack does not pay for the importers. */
+  compiler(): Promise<typeof import('./compile')>;
   say(message: string): void;
 }
-
-// Loaded late, so that an unchanged pack does not pay for the importers.
-const compiler = (): Promise<typeof import('./compile')> => import('./compile');
 
 export async function buildPack({
   folder,
   kind,
   sources,
+  compiler,
   say,
 }: BuildOptions): Promise<void> {
   const fingerprint = compilerFingerprint();

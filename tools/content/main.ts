@@ -18,6 +18,7 @@ async function main(): Promise<void> {
     folder: resolve(values.out),
     kind: values.sample ? 'sample' : fallback,
     sources: values.offline ? { ...sources, downloadOrigin: null } : sources,
+    compiler: () => import('./compile'),
     say: message => console.error(message),
   });
 }

@@ -12,14 +12,12 @@ export function importFootnotes(
   return [...citations].flatMap(([verseId, passages]) => {
     const [from] = index.spansOf(verseId);
     const confidence = Math.min(1, Math.sqrt(FOCUSED_NOTE / passages.length));
-    return passages
-      .flatMap(index.spansOf)
-      .map((to): Link => ({
-        source: 'footnotes',
-        from,
-        to,
-        kind: 'related',
-        confidence,
-      }));
+    return passages.flatMap(index.spansOf).map((to): Link => ({
+      source: 'footnotes',
+      from,
+      to,
+      kind: 'related',
+      confidence,
+    }));
   });
 }

@@ -4,6 +4,8 @@ import {
   civilDateOf,
   dayOfYear,
   isCivilDate,
+  monthStart,
+  monthWeeks,
   weekdayOf,
 } from './civilDate';
 
@@ -41,3 +43,16 @@ test.each(['2027-02-29', '2027-1-6', 'hoy', '', '2027-01-06T10:00'])(
     expect(isCivilDate(text)).toBe(false);
   },
 );
+
+test("a month's grid holds each of its days once, under its weekday", () => {
+  fc.assert(
+    fc.property(offset, days => {
+      const date = addDays('2024-01-01', days);
+      const cells = monthWeeks(date).flat();
+      const shown = cells.filter(Boolean);
+      expect(shown[0]).toBe(`${date.slice(0, 8)}01`);
+      expect(addDays(shown[0], shown.length)).toBe(monthStart(date, 1));
+      expect(weekdayOf(date)).toBe((cells.indexOf(date) + 1) % 7);
+    }),
+  );
+});

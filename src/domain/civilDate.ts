@@ -29,3 +29,21 @@ export function weekdayOf(date: CivilDate): number {
 export function dayOfYear(date: CivilDate): number {
   return parse(date).dayOfYear();
 }
+
+/** The first day of the month that lies `months` away. */
+export function monthStart(date: CivilDate, months = 0): CivilDate {
+  return parse(date).startOf('month').add(months, 'months').format(ISO_DAY);
+}
+
+/** The date's month as six weeks from Monday to Sunday, with null outside it. */
+export function monthWeeks(date: CivilDate): (CivilDate | null)[][] {
+  const first = monthStart(date);
+  const lead = parse(first).isoWeekday() - 1;
+  const length = parse(first).daysInMonth();
+  return Array.from({ length: 6 }, (_, week) =>
+    Array.from({ length: 7 }, (_, weekday) => {
+      const offset = week * 7 + weekday - lead;
+      return offset >= 0 && offset < length ? addDays(first, offset) : null;
+    }),
+  );
+}

@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { refreshToday } from '../stores/dateStore';
+import { loadPrayerPlaces } from '../stores/prayerPlaceStore';
 import { loadSettings } from '../stores/settingsStore';
 import { bundledFonts } from '../theme/fonts';
 
@@ -13,7 +14,9 @@ export function useStartUp(): boolean {
   const [hasSettings, setHasSettings] = useState(false);
 
   useEffect(() => {
-    void loadSettings().then(() => setHasSettings(true));
+    void Promise.all([loadSettings(), loadPrayerPlaces()]).then(() =>
+      setHasSettings(true),
+    );
     const timer = setInterval(refreshToday, CLOCK_CHECK_MS);
     const waking = AppState.addEventListener('change', refreshToday);
     return () => {

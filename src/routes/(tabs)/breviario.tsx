@@ -1,2 +1,2 @@
-export { default } from '../../app/shell/NotFoundScreen';
+export { default } from '../../app/office/BreviaryScreen';
 export { ErrorBoundary } from '../../app/shell/CrashScreen';

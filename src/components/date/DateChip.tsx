@@ -1,0 +1,73 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { calendarWords as words } from '../../constants/words/calendar';
+import { fullDateLabel } from '../../domain/dateLabels';
+import { themedStyles } from '../../hooks/useTheme';
+import {
+  chooseToday,
+  useChosenDate,
+  useDateStore,
+} from '../../stores/dateStore';
+import { corner, FRAME_MAX_FONT_SCALE, size, space } from '../../theme/tokens';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+import { UiText } from '../ui/UiText';
+import { DatePicker } from './DatePicker';
+
+/** The chosen date, which opens the picker; on another day than today, also the way back. */
+export function DateChip({ isOnBrand }: { isOnBrand?: boolean }): ReactElement {
+  const styles = useStyles();
+  const label = fullDateLabel(useChosenDate());
+  const isToday = useDateStore(state => state.picked === null);
+  const [isPicking, setIsPicking] = useState(false);
+  const tone = isOnBrand ? 'onBrand' : 'accent';
+  const text = {
+    variant: 'label',
+    tone,
+    maxFontSizeMultiplier: FRAME_MAX_FONT_SCALE,
+  } as const;
+  return (
+    <View style={[styles.row, !isOnBrand && styles.centred]}>
+      <Touchable
+        aria-label={words.changeDate(label)}
+        onPress={() => setIsPicking(true)}
+        style={[styles.chip, isOnBrand && styles.outlined]}
+      >
+        <Icon glyph={CalendarDays} tone={tone} points={size.smallIcon} />
+        <UiText {...text} style={styles.label}>
+          {label}
+        </UiText>
+      </Touchable>
+      {!isToday && (
+        <Touchable aria-label={words.backToToday} onPress={chooseToday}>
+          <UiText {...text} style={styles.today}>
+            {words.today}
+          </UiText>
+        </Touchable>
+      )}
+      {isPicking && <DatePicker onClose={() => setIsPicking(false)} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+    centred: { justifyContent: 'center' },
+    chip: {
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm,
+    },
+    outlined: {
+      paddingHorizontal: space.md,
+      borderRadius: corner.round,
+      borderWidth: 1,
+      borderColor: `${palette.onBrand}80`,
+    },
+    label: { flexShrink: 1 },
+    today: { textAlign: 'center', textDecorationLine: 'underline' },
+  }),
+);

@@ -1,0 +1,6 @@
+export const massWords = {
+  readings: 'Lecturas',
+  missal: 'Misal',
+  readingsSummary: 'Lecturas de la misa',
+  missing: 'Faltan los textos de la misa de este día',
+};

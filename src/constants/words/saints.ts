@@ -1,0 +1,4 @@
+export const saintWords = {
+  title: 'Santoral',
+  feast: (date: string): string => `Se celebra el ${date}`,
+};

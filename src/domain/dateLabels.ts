@@ -1,0 +1,31 @@
+import moment from 'moment';
+import 'moment/locale/es';
+import type { CivilDate } from '../types/calendar';
+
+function label(date: CivilDate, pattern: string): string {
+  const text = moment.utc(date).locale('es').format(pattern);
+  return text[0].toUpperCase() + text.slice(1);
+}
+
+/** "Miércoles, 6 de enero de 2027" */
+export function fullDateLabel(date: CivilDate): string {
+  return label(date, 'dddd, D [de] MMMM [de] YYYY');
+}
+
+/** "6 de enero de 2027" */
+export function dateLabel(date: CivilDate): string {
+  return label(date, 'D [de] MMMM [de] YYYY');
+}
+
+/** "Enero" */
+export function monthLabel(date: CivilDate): string {
+  return label(date, 'MMMM');
+}
+
+/** "19 de marzo" */
+export function feastDateLabel(month: number, day: number): string {
+  return moment
+    .utc([2024, month - 1, day])
+    .locale('es')
+    .format('D [de] MMMM');
+}

@@ -1,0 +1,2 @@
+export { default } from '../app/mass/MissalScreen';
+export { ErrorBoundary } from '../app/shell/CrashScreen';

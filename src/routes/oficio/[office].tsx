@@ -1,0 +1,2 @@
+export { default } from '../../app/office/PrayerScreen';
+export { ErrorBoundary } from '../../app/shell/CrashScreen';

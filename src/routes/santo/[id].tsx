@@ -1,0 +1,2 @@
+export { default } from '../../app/saints/SaintScreen';
+export { ErrorBoundary } from '../../app/shell/CrashScreen';

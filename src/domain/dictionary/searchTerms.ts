@@ -1,8 +1,8 @@
 import type { SearchableTerm } from '../../types/dictionary';
 import { searchKey } from './searchKey';
 
-/** Words that a reader adds or leaves out freely: "san Pedro", "arca de (la) alianza". */
-const MINOR_WORD = /^(el|la|los|las|de|del|y|e|san|santa)$/;
+/** Words that a reader adds or leaves out freely: "san Pedro", "arca de (la) alianza", "2 Macabeos". */
+const MINOR_WORD = /^(el|la|los|las|de|del|y|e|san|santa|[123]|i{1,3})$/;
 
 function mainWords(key: string): string[] {
   const words = key.split(' ');

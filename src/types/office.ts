@@ -32,7 +32,25 @@ export type OfficeSectionKey =
   | 'closingPrayer'
   | 'marianAntiphon';
 
-export type OfficeSection = PrayerSection<OfficeSectionKey>;
+export interface OfficeSection extends PrayerSection<OfficeSectionKey> {
+  /** In the hybrid, the hour that the section belongs to: "Oficio de lectura" or "Laudes". */
+  part?: string;
+}
+
+/** A section as the pack holds it, without the words that every hour repeats. */
+export interface BareSection extends OfficeSection {
+  /** A canticle that ends in a doxology of its own, and so takes no Gloria. */
+  hasOwnDoxology?: true;
+}
+
+/** One step of an hour, before its repeats are written out. */
+export interface HourStep {
+  section: BareSection;
+  /** Absent for a section that needs none, or already holds its own. */
+  antiphon?: string;
+  /** Other hymns that the book offers. */
+  others?: BareSection[];
+}
 
 export interface BreviaryHour {
   id: string;

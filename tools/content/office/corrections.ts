@@ -1,12 +1,4 @@
-type Correction = [
-  table: string,
-  id: number,
-  wrong: string,
-  right: string,
-  reason: string,
-];
-
-const CORRECTIONS: Correction[] = [];
+import { CORRECTIONS } from './correctionRows';
 
 /** A table's texts by id. A correction that no longer matches fails the build. */
 export function correctedTable(
@@ -17,7 +9,7 @@ export function correctedTable(
   for (const [name, id, wrong, right] of CORRECTIONS) {
     if (name !== table) continue;
     const text = texts.get(id);
-    if (!text?.includes(wrong)) {
+    if (!text || text.replace(wrong, right) === text) {
       throw new Error(`Office correction: ${table} ${id} lacks "${wrong}"`);
     }
     texts.set(id, text.replace(wrong, right));

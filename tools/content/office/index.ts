@@ -1,11 +1,43 @@
-import type { CompileInputs, OfficePart, SampleInputs } from '../types';
+import type { CompileInputs, OfficePart } from '../types';
+import { MENDS, openBook } from './book/book';
+import { complineTexts } from './book/complineTexts';
+import { psalmCatalog } from './book/psalmCatalog';
+import { CORRECTIONS } from './correctionRows';
+import { hourTexts, type Library } from './hourTexts';
+import { createLongReadings } from './longReadings';
+import { memoised } from './memoised';
+import { packOffice } from './packOffice';
+import { planDays } from './planDays';
+import { officeRecords } from './records';
+import { reportFallbacks } from './reportFallbacks';
+import { readOrdinary } from './sections/ordinary';
+import { createSections } from './sections/sections';
 
-const UNBUILT: OfficePart = { shards: {}, report: [], breviaryId: () => '' };
+export { sampleOffice } from './sample';
 
-export function compileOffice(_inputs: CompileInputs): OfficePart {
-  return UNBUILT;
-}
-
-export function sampleOffice(_inputs: SampleInputs): OfficePart {
-  return UNBUILT;
+export function compileOffice(inputs: CompileInputs): OfficePart {
+  const { sources, bible, days } = inputs;
+  const catalog = psalmCatalog(officeRecords(sources));
+  const library: Library = {
+    book: openBook(sources, catalog),
+    compline: memoised(night => complineTexts(sources, catalog, night)),
+  };
+  const longReadings = createLongReadings(inputs);
+  const { plans, fallbacks } = planDays(
+    days,
+    {
+      ordinary: readOrdinary(inputs),
+      sections: createSections(bible, catalog),
+      longReadings: day => longReadings.sectionsFor(day),
+    },
+    (hour, dated) => hourTexts(library, hour, dated),
+  );
+  return {
+    ...packOffice(plans),
+    report: [
+      `${MENDS.length} mends of records, ${CORRECTIONS.length} corrections of words`,
+      ...reportFallbacks(fallbacks, days),
+      ...longReadings.report(),
+    ],
+  };
 }

@@ -66,6 +66,8 @@ export interface HourRecord {
 export interface OfficeRecords {
   find(hour: RecordHour, id: string): HourRecord | undefined;
   all(hour: RecordHour): HourRecord[];
+  /** A table's text by id, including the many that no record points to. */
+  row(table: Table, id: number): string;
 }
 
 type RawRecord = { id: string; cycle: string } & Partial<
@@ -86,15 +88,18 @@ function load(sources: Sources): OfficeRecords {
     tables.set(table, correctedTable(table, json(`es/commons/${table}`)));
   }
 
-  function wrap(hour: RecordHour, raw: RawRecord): HourRecord {
-    function lookUp(table: Table, id: number): string {
-      const text = tables.get(table)?.get(id);
-      // The responsories' row 0 is an error message.
-      if (text === undefined || (table === 'responsorios' && id === 0)) {
-        throw new Error(`${hour} ${raw.id}: ${table} has no text ${id}`);
-      }
-      return text;
+  function row(table: Table, id: number, user = 'A mend'): string {
+    const text = tables.get(table)?.get(id);
+    // The responsories' row 0 is an error message.
+    if (text === undefined || (table === 'responsorios' && id === 0)) {
+      throw new Error(`${user}: ${table} has no text ${id}`);
     }
+    return text;
+  }
+
+  function wrap(hour: RecordHour, raw: RawRecord): HourRecord {
+    const lookUp = (table: Table, id: number): string =>
+      row(table, id, `${hour} ${raw.id}`);
     const pointer = (field: TextField): number | null =>
       raw[field] === INHERITED ? null : (raw[field] ?? null);
     return {
@@ -124,6 +129,7 @@ function load(sources: Sources): OfficeRecords {
     ]),
   );
   return {
+    row,
     find: (hour, id) => hours.get(hour)?.get(id),
     all: hour => [...(hours.get(hour)?.values() ?? [])],
   };

@@ -1,0 +1,28 @@
+type Correction = [
+  table: string,
+  id: number,
+  wrong: string | RegExp,
+  right: string,
+  reason: string,
+];
+
+const EASTER_CAPTURE = 'Captured in Easter time; All Souls never is';
+const LENT_CHOICE = "Lent's other antiphon, which 9 November never needs";
+
+/** Each row mends the few words that it quotes. */
+// prettier-ignore
+export const CORRECTIONS: Correction[] = [
+  ['salmos_antifonas', 9989, ' Aleluya.', '', EASTER_CAPTURE],
+  ['salmos_antifonas', 9990, ' Aleluya.', '', EASTER_CAPTURE],
+  ['salmos_antifonas', 9991, ' Aleluya.', '', EASTER_CAPTURE],
+  ['salmos_antifonas', 10408, /^\$(.*) en Cuaresma.*/, '$1_', LENT_CHOICE],
+  ['salmos_antifonas', 10496, /^\$(.*) en Cuaresma.*/, '$1_', LENT_CHOICE],
+  ['salmos_antifonas', 10498, /^\$(.*) en Cuaresma.*/, '$1_', LENT_CHOICE],
+  ['salmos_citas', 178, 'Exodo', 'Éxodo', 'Accent'],
+  ['lectura_breve_citas', 88, '11b,12', '11b. 12', 'A comma for the stop between verses'],
+  ['lectura_breve_citas', 1598, '15bSo 3, 14.15b', '15b', 'Pasted twice'],
+  ['responsorios', 7911, ' El Señor lo (la)$R', ' $El Señor lo r', 'The choice of pronoun, for a man'],
+  ['responsorios', 8669, ' El Señor lo (la)$R', ' $El Señor lo r', 'The choice of pronoun, for a man'],
+  ['responsorios', 9015, ' El Señor lo (la)$R', ' $El Señor la r', 'The choice of pronoun, for a woman'],
+  ['invitatorios', 14, 'que el guía', 'que él guía', 'Accent'],
+];

@@ -11,6 +11,7 @@ import { massOfDay } from './missal/massOfDay';
 import { packBook, type DayTexts } from './packBook';
 import { sampleMassOf, sampleReadingsOf } from './sample';
 import { openBook } from './source/book';
+import { CORRECTIONS } from './source/corrections';
 import { verifyMass, verifyReadings } from './verify';
 
 function packMass(
@@ -49,15 +50,13 @@ export function compileMass({ sources, bible, days }: CompileInputs): MassPart {
     day => massOfDay(book, cite, day),
   );
 
-  const unused = book.unusedCorrections();
-  if (unused.length)
-    throw new Error(
-      `Missal corrections that match nothing: ${unused.join('; ')}`,
-    );
+  // Reading a record checks its corrections, so none may go unread.
+  Object.keys(CORRECTIONS).forEach(book.linesOf);
+  const corrected = `${Object.values(CORRECTIONS).flat().length} corrections`;
   const unlinked = [...unresolved].map(
     reference => `no link for "${reference}"`,
   );
-  return { ...part, report: [...part.report, ...unlinked] };
+  return { ...part, report: [...part.report, corrected, ...unlinked] };
 }
 
 export function sampleMass({ bible, days }: SampleInputs): MassPart {

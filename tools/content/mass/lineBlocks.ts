@@ -13,7 +13,9 @@ const SIGN = /^\[?([RV])\/\.\s*/;
 export function withoutSign(line: Line): Line {
   const [first, ...rest] = line.runs;
   const text = first.text.replace(SIGN, '');
-  return { ...line, runs: [{ ...first, text }, ...rest] };
+  // The bracket that opens before the sign of an optional greeting closes after its answer.
+  const others = rest.filter(run => run.text !== ']');
+  return { ...line, runs: [{ ...first, text }, ...others] };
 }
 
 function isPlain(line: Line): boolean {

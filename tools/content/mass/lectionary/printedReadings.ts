@@ -45,8 +45,18 @@ function isTitle(line: Line): boolean {
 const isAnnouncement = (line: Line): boolean =>
   hasMark(line, 'Summary', 'Areadingfrom');
 
+/** Pentecost's sequence is printed ahead of its own title. */
+function opensSequence(line: Line, previous?: Line): boolean {
+  return (
+    hasMark(line, SLOTS.acclamation) &&
+    hasMark(line, 'PsalmAlleluiaVerse') &&
+    !!previous &&
+    !hasMark(previous, SLOTS.acclamation)
+  );
+}
+
 function opensReading(line: Line, previous?: Line): boolean {
-  if (isTitle(line)) return true;
+  if (isTitle(line) || opensSequence(line, previous)) return true;
   if (previous && (isTitle(previous) || isAnnouncement(previous))) return false;
   const isNumberedVerse =
     hasMark(line, 'parcial') && !!previous && /^\d+$/.test(textOf(previous));
@@ -55,7 +65,9 @@ function opensReading(line: Line, previous?: Line): boolean {
 
 function kindOf(heading: Line): PrintedKind {
   const title = textOf(heading);
-  if (/^Secuencia/.test(title)) return 'sequence';
+  const isUntitledHymn =
+    hasMark(heading, 'PsalmAlleluiaVerse') && !hasMark(heading, 'parcial');
+  if (/^Secuencia/.test(title) || isUntitledHymn) return 'sequence';
   if (/^Salmo/.test(title)) return 'psalm';
   if (/^Evangelio/.test(title)) return 'gospel';
   if (!/lectura|^Epístola/i.test(title)) return 'acclamation';
@@ -67,7 +79,7 @@ function kindOf(heading: Line): PrintedKind {
 /** A cycle's label, or a note on the choice of the next text, which the compiler makes itself. */
 function isSignpost(line: Line): boolean {
   const isInText = hasMark(line, 'p', 'pueblo', 'PsalmAlleluiaVerse');
-  return !line.runs.length || (isRubric(line) && !isInText);
+  return /^[ABC.]?$/.test(textOf(line)) || (isRubric(line) && !isInText);
 }
 
 /** Every text of a record, in the book's order. */

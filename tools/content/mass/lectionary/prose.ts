@@ -31,9 +31,21 @@ function startsAfresh(line: Line, previous: Line): boolean {
 
 const isShort = (line: Line): boolean => textOf(line).length <= LONGEST_VERSE;
 
+function opensSentence(line: Line, previous: Line): boolean {
+  const goesOn = /^[a-záéíóúñ]/.test(textOf(line));
+  return (
+    startsAfresh(line, previous) ||
+    (ENDS_SENTENCE.test(textOf(previous)) && !goesOn)
+  );
+}
+
+const isVerse = (sentence: Line[] = []): boolean =>
+  sentence.length > 1 && sentence.every(isShort);
+
 /**
  * The source breaks lines alike for paragraphs, for verse and at the scanned
- * page's margin. A sentence in several short lines is verse; any other is prose.
+ * page's margin. A sentence in several short lines is verse; any other is
+ * prose, unless most of the reading is verse.
  */
 export function proseBlocks(printed: Line[]): Block[] {
   const lines = splitBefore(
@@ -41,27 +53,24 @@ export function proseBlocks(printed: Line[]): Block[] {
     (line, previous) =>
       startsAfresh(line, previous) || !ENDS_MID_PHRASE.test(textOf(previous)),
   ).map(runTogether);
-  const sentences = splitBefore(
-    lines,
-    (line, previous) =>
-      startsAfresh(line, previous) || ENDS_SENTENCE.test(textOf(previous)),
-  );
-  const isVerse = (sentence?: Line[]): boolean =>
-    !!sentence && sentence.length > 1 && sentence.every(isShort);
+  const sentences = splitBefore(lines, opensSentence);
+  const lengthOf = (some: Line[][]): number =>
+    some.flat().map(textOf).join('').length;
+  const isPoem = lengthOf(sentences.filter(isVerse)) > lengthOf(sentences) / 2;
 
   const blocks: Block[] = [];
   sentences.forEach((sentence, index) => {
     const [first] = sentence;
     const last = blocks.at(-1);
     const stanza = last?.kind === 'stanza' && !first.opensBlock && last;
-    const continuesVerse =
-      stanza &&
-      sentence.every(isShort) &&
-      (isVerse(sentences[index + 1]) || !textOf(first).endsWith(':'));
+    const introducesProse =
+      textOf(first).endsWith(':') && !isVerse(sentences[index + 1]);
+    const fitsStanza = isPoem || (sentence.every(isShort) && !introducesProse);
     const verses = sentence.map(line => richTextOf(line.runs));
     if (isRubric(first)) blocks.push({ kind: 'rubric', text: textOf(first) });
-    else if (continuesVerse) stanza.lines.push(...verses);
-    else if (isVerse(sentence)) blocks.push({ kind: 'stanza', lines: verses });
+    else if (stanza && fitsStanza) stanza.lines.push(...verses);
+    else if (isVerse(sentence) || (isPoem && isShort(first)))
+      blocks.push({ kind: 'stanza', lines: verses });
     else
       blocks.push({
         kind: 'paragraph',

@@ -5,6 +5,7 @@ import {
   richTextOf,
   splitBefore,
   textOf,
+  withFullStop,
   type Line,
 } from '../source/line';
 import type { PrintedReading } from './printedReadings';
@@ -22,6 +23,10 @@ export interface WrittenReading {
 const wordsOf = (lines: Line[]): string => lines.map(textOf).join(' ');
 const response = (text: string): Block => ({ kind: 'response', text });
 
+// The source prints these unevenly, so they are left out and written afresh.
+const ACCLAMATION =
+  /^(Palabra de Dios|Palabra del Señor|R\/\. ?(Te alabamos, Señor|Gloria a ti, Señor( Jesús)?))\.$/;
+
 function lesson({ kind, body }: PrintedReading): WrittenReading {
   const marked = (mark: string): Line[] =>
     body.filter(line => hasMark(line, mark));
@@ -31,7 +36,8 @@ function lesson({ kind, body }: PrintedReading): WrittenReading {
   if (!verses) throw new Error(`"${sentence}" cites no verses`);
   const text = body.filter(
     line =>
-      !hasMark(line, 'Summary', 'Areadingfrom', 'pueblo', 'TheWordoftheLord'),
+      !hasMark(line, 'Summary', 'Areadingfrom') &&
+      !ACCLAMATION.test(textOf(line)),
   );
   const summary = wordsOf(marked('Summary'));
   const isGospel = kind === 'gospel';
@@ -52,7 +58,7 @@ function lesson({ kind, body }: PrintedReading): WrittenReading {
       ...(isGospel && !sentence.startsWith('Pasión')
         ? [response('Gloria a ti, Señor.')]
         : []),
-      ...proseBlocks(text),
+      ...proseBlocks(withFullStop(text)),
       // At the Vigil, Exodus runs straight into its canticle.
       ...(/No se dice Palabra de Dios/.test(wordsOf(text)) ? [] : closing),
     ],
@@ -83,7 +89,7 @@ function psalm(
   const responses = parts.filter(([first]) => isResponse(first));
   if (!responses.length) throw new Error(`${heading.citation} has no response`);
   const [said, ...others] = commonest(
-    responses.map(lines => wordsOf(lines.map(withoutSign))),
+    responses.map(lines => wordsOf(withFullStop(lines.map(withoutSign)))),
   )
     .trim()
     .split(/\s*\bo bien:\s*/i);
@@ -115,7 +121,7 @@ function acclamation(
   return {
     reference: chantReference(heading.citation),
     words: wordsOf(verse),
-    blocks: [...alleluia, ...lineBlocks(verse), ...alleluia],
+    blocks: [...alleluia, ...lineBlocks(withFullStop(verse)), ...alleluia],
   };
 }
 

@@ -79,7 +79,7 @@ export function massOfDay(
   ];
   if (day.id === 'holy_saturday') {
     const title = 'Vigilia pascual en la noche santa';
-    return { title, sections: [...vigilSections(formulary), ...eucharist] };
+    return { title, sections: vigilSections(formulary, eucharist) };
   }
   const sections = [part('entranceAntiphon'), part('collect'), ...eucharist];
   return /^(holy_thursday|thursday_of_the_lords_supper)$/.test(day.id)

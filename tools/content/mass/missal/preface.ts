@@ -65,8 +65,8 @@ function ownPreface(slot: Line[], day: CalendarDay): Preface | undefined {
   );
   if (!lines.length || (followsYearA && day.sundayCycle !== 'A')) return;
   const heading = slot[slot.indexOf(lines[0]) - 1];
-  const theme = textOf(heading).replace(/^Prefacio:? ?|\.$/g, '');
-  return { name: 'Prefacio propio', theme, lines };
+  const theme = textOf(heading).replace(/^Prefacio:? ?(de )?|\.$/g, '');
+  return { name: 'Prefacio propio', theme: theme.replace(/^l/, 'L'), lines };
 }
 
 const SMALL_WORDS =

@@ -66,8 +66,9 @@ export function choosePreface(
   const isOnlySuggested = slot.some(line => hasMark(line, 'sugerido'));
   if (isOnlySuggested && day.rank === 'memorial' && day.season !== 'ordinary')
     return inTurn(ofSeason(day, linked(slotOf(day.weekdayId))), day);
-  if (named[0] === OF_ONE_MAN_MARTYRED && !/^santo? |^san /.test(saintName))
-    return OF_ANY_MARTYRS;
+  const isOneMan =
+    /^(san|santo) /.test(saintName) && !saintName.includes(' y ');
+  if (named[0] === OF_ONE_MAN_MARTYRED && !isOneMan) return OF_ANY_MARTYRS;
   if (!named.length) throw new Error('No preface is named');
   return MISSUGGESTED[day.id] ?? named[0];
 }

@@ -92,8 +92,11 @@ export function goodFridaySections(record: Line[]): MassSection[] {
   ];
 }
 
-/** The Vigil up to the offertory, where it goes on as any Mass. */
-export function vigilSections(record: Line[]): MassSection[] {
+/** The Vigil, which from the offertory to the communion goes on as any Mass. */
+export function vigilSections(
+  record: Line[],
+  eucharist: MassSection[],
+): MassSection[] {
   const [before, collect, after] = cutPrayer(
     riteLines(record, '#todo_hasta_ofertorio'),
     /^Acabado el himno, el sacerdote dice/,
@@ -106,5 +109,10 @@ export function vigilSections(record: Line[]): MassSection[] {
       blocks: prayerBlocks(withoutReplies(collect)),
     },
     ...riteSections(after, 'Epístola y Evangelio'),
+    ...eucharist,
+    ...riteSections(
+      riteLines(record, 'x_or_pueblo').slice(1),
+      'Bendición solemne',
+    ),
   ];
 }

@@ -1,6 +1,6 @@
 import type { Block } from '../../../../src/types/text';
 import { lineBlocks } from '../lineBlocks';
-import { textOf, type Line } from '../source/line';
+import { textOf, withFullStop, type Line } from '../source/line';
 
 const FOR_EVER = 'por los siglos de los siglos.';
 const IN_THE_UNITY = 'en la unidad del Espíritu Santo';
@@ -58,7 +58,7 @@ const EASTER_ALLELUIA = /\s*\(T\. ?P\.\s*Aleluya\.?\s*\)\.?/i;
 /** An antiphon, with its "(T. P. Aleluya)" said in Eastertide and left out otherwise. */
 export function antiphonBlocks(lines: Line[], isEaster: boolean): Block[] {
   return lineBlocks(
-    lines.map(line => {
+    withFullStop(lines).map(line => {
       const [before, after] = textOf(line).split(EASTER_ALLELUIA);
       if (after === undefined) return line;
       const sentence = /[.!?]$|^$/.test(before) ? before : `${before}.`;

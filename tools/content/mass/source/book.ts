@@ -1,17 +1,16 @@
 import type { Sources } from '../../types';
 import { memoise } from '../memoise';
+import { CORRECTIONS } from './corrections';
 import { flatten } from './flatten';
 import { joinPair } from './joinPair';
 import { hasMark, textOf, type Line } from './line';
-import { createMender } from './mend';
+import { mend } from './mend';
 
 /** The missal and its lectionary. A record's key is "dir/name#id". */
 export interface Book {
   /** The record's Spanish lines, mended. */
   linesOf(key: string): Line[];
   keysOf(file: string): string[];
-  /** The rows of the corrections tables that no record read so far has needed. */
-  unusedCorrections(): string[];
 }
 
 /** Other countries' propers and notes stand in the skeleton, in their own languages. */
@@ -25,19 +24,18 @@ function isForeign(line: Line): boolean {
 /** One book for the Mass, the saints and the office, so that each file is parsed once. */
 export const openBook = memoise((sources: Sources): Book => {
   const recordsOf = memoise((file: string) => joinPair(sources, file));
-  const mender = createMender();
   return {
     linesOf: memoise((key: string) => {
       const [file, id] = key.split('#');
       const record = recordsOf(file).get(id);
       if (!record) throw new Error(`The missal has no record ${key}`);
       const lines = flatten(record, file.split('/')[0]);
-      return mender.mend(
+      return mend(
         key,
         lines.filter(line => !isForeign(line)),
+        CORRECTIONS[key],
       );
     }),
     keysOf: file => [...recordsOf(file).keys()].map(id => `${file}#${id}`),
-    unusedCorrections: mender.unused,
   };
 });

@@ -54,6 +54,16 @@ export function richTextOf(runs: StyledSpan[]): RichText {
   return spans.every(span => typeof span === 'string') ? spans.join('') : spans;
 }
 
+/** Puts back a full stop that the scan lost after the last word. */
+export function withFullStop(lines: Line[]): Line[] {
+  const last = lines.at(-1);
+  if (!last || isRubric(last) || !/\p{L}$/u.test(textOf(last))) return lines;
+  return [
+    ...lines.slice(0, -1),
+    { ...last, runs: [...last.runs, { text: '.' }] },
+  ];
+}
+
 /** Starts a new group at each item that `opens` one. */
 export function splitBefore<Item>(
   items: Item[],

@@ -1,55 +1,39 @@
-import { CORRECTIONS, MISSCANNED_WORDS, NO_CITATION } from './corrections';
+import { NO_CITATION, type Correction } from './corrections';
 import { hasMark, type Line } from './line';
 import { mendTypography } from './typography';
 
-export interface Mender {
-  mend(key: string, lines: Line[]): Line[];
-  unused(): string[];
-}
-
-export function createMender(
-  corrections = CORRECTIONS,
-  words = MISSCANNED_WORDS,
-): Mender {
-  const rightWords = new Map(Object.entries(words));
-  const unusedWords = new Set(rightWords.keys());
-  const unusedRows = new Set(corrections);
-
-  function mendWord(word: string): string {
-    unusedWords.delete(word);
-    return rightWords.get(word) ?? word;
+/** A record's lines with its corrections and the general rules applied. A correction that matches nothing throws. */
+export function mend(
+  key: string,
+  lines: Line[],
+  corrections: Correction[] = [],
+): Line[] {
+  const unused = new Set(corrections);
+  function correct(printed: string, line: Line): string {
+    return corrections.reduce((text, correction) => {
+      const [wrong, right, , within] = correction;
+      if (within && !hasMark(line, within)) return text;
+      if (text.includes(wrong)) unused.delete(correction);
+      return text.replaceAll(wrong, right);
+    }, printed);
+  }
+  function citationOf(line: Line): string {
+    const isOwed = !line.citation && hasMark(line, 'Areadingfrom');
+    return correct(isOwed ? NO_CITATION : line.citation, line).replace(
+      NO_CITATION,
+      '',
+    );
   }
 
-  function mend(key: string, lines: Line[]): Line[] {
-    const rows = corrections.filter(([record]) => key.endsWith(record));
-    function correct(printed: string): string {
-      let text = printed;
-      for (const row of rows) {
-        const [, wrong, right] = row;
-        if (text.includes(wrong)) unusedRows.delete(row);
-        text = text.replaceAll(wrong, right);
-      }
-      return text;
-    }
-    return lines.map(line => ({
-      ...line,
-      citation: correct(
-        line.citation || (hasMark(line, 'Areadingfrom') ? NO_CITATION : ''),
-      ).replace(NO_CITATION, ''),
-      runs: line.runs.map(run => ({
-        ...run,
-        text: mendTypography(
-          correct(run.text).replace(/[A-Za-zÀ-ÿ\d]+/g, mendWord),
-        ),
-      })),
-    }));
-  }
-
-  return {
-    mend,
-    unused: () => [
-      ...unusedWords,
-      ...[...unusedRows].map(([record, wrong]) => `${record}: ${wrong}`),
-    ],
-  };
+  const mended = lines.map(line => ({
+    ...line,
+    citation: citationOf(line),
+    runs: line.runs.map(run => ({
+      ...run,
+      text: mendTypography(correct(run.text, line)),
+    })),
+  }));
+  for (const [wrong] of unused)
+    throw new Error(`${key} no longer holds "${wrong}"`);
+  return mended;
 }

@@ -1,0 +1,2 @@
+export { default } from '../app/rosary/RosaryScreen';
+export { ErrorBoundary } from '../app/shell/CrashScreen';

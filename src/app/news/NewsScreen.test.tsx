@@ -1,0 +1,105 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import NetInfo from '@react-native-community/netinfo';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { openBrowserAsync } from 'expo-web-browser';
+import { Dimensions, RefreshControl } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { configuredNews } from '../../services/news/configuredNews';
+import { eraseUserData } from '../../stores/eraseUserData';
+import { useToastStore } from '../../stores/toastStore';
+import cache from '../../test/storedFormat1/news.json';
+import NewsScreen from './NewsScreen';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('../../services/news/configuredNews', () => ({
+  configuredNews: jest.requireActual('../../test/newsStandIn').newsStandIn(),
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+Dimensions.set({ window: { width: 390, height: 844, scale: 1, fontScale: 1 } });
+
+const { items } = cache.data;
+const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+const clearThumbnails = jest
+  .spyOn(Image, 'clearMemoryCache')
+  .mockResolvedValue(true);
+const control = () => screen.UNSAFE_getByType(RefreshControl);
+const isRefreshing = value =>
+  waitFor(() => expect(control().props.refreshing).toBe(value));
+
+async function openNews() {
+  configuredNews.answer = items;
+  render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <QueryClientProvider
+        client={
+          new QueryClient({ defaultOptions: { queries: { retry: false } } })
+        }
+      >
+        <NewsScreen />
+      </QueryClientProvider>
+    </SafeAreaInsetsContext>,
+  );
+  await screen.findByText('Noticia guardada');
+  await isRefreshing(false);
+}
+
+beforeEach(async () => {
+  await eraseUserData();
+  useToastStore.setState({ toast: null });
+  clearThumbnails.mockClear();
+});
+
+test('check 9: a pull that times out keeps the list, with the banner and a toast', async () => {
+  await openNews();
+  configuredNews.answer = 'timeout';
+  fireEvent(control(), 'refresh');
+  await isRefreshing(true);
+  await act(async () => configuredNews.timeOut());
+
+  await screen.findByText(/^Sin conexión/);
+  screen.getByText('Noticia guardada');
+  expect(useToastStore.getState().toast.message).toMatch(
+    'No se pudieron actualizar',
+  );
+
+  configuredNews.answer = items.slice(1);
+  fireEvent(control(), 'refresh');
+  await waitForElementToBeRemoved(() => screen.queryByText(/^Sin conexión/));
+  expect(screen.queryByText('Noticia guardada')).toBeNull();
+});
+
+test('a headline opens in the in-app browser, and says so when it cannot', async () => {
+  await openNews();
+  openBrowserAsync.mockRejectedValue(new Error('No browser'));
+  await act(async () => fireEvent.press(screen.getByText('Noticia guardada')));
+  expect(openBrowserAsync.mock.calls[0][0]).toBe(items[0].url);
+  expect(useToastStore.getState().toast.message).toBe(
+    'No se pudo abrir la noticia.',
+  );
+});
+
+test('deleting all data leaves no headline and no thumbnail', async () => {
+  await openNews();
+  expect(screen.UNSAFE_getByType(Image).props.cachePolicy).toBe('memory');
+  await act(eraseUserData);
+  expect(screen.queryByText('Noticia guardada')).toBeNull();
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(clearThumbnails).toHaveBeenCalled();
+});
+
+test('NetInfo is told not to poll before any screen uses it', () => {
+  expect(NetInfo.configure.mock.calls[0][0].reachabilityShouldRun()).toBe(
+    false,
+  );
+});

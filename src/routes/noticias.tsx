@@ -1,0 +1,2 @@
+export { default } from '../app/news/NewsScreen';
+export { ErrorBoundary } from '../app/shell/CrashScreen';

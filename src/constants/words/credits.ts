@@ -1,0 +1,42 @@
+/** Keep in step with docs/rights.md. The English line is the one that Breviarium's NOTICE asks for. */
+export const credits = [
+  {
+    title: 'Biblia',
+    detail:
+      'Biblia Platense, traducción y notas de Mons. Juan Straubinger (1948).',
+  },
+  {
+    title: 'Paralelos',
+    detail:
+      'Referencias cruzadas de OpenBible.info (CC BY), pasajes paralelos de United Bible Societies (CC BY-SA 4.0) y referencias de la Biblia de Haydock. Se han seleccionado y renumerado, y el resultado se comparte bajo CC BY-SA 4.0.',
+  },
+  {
+    title: 'Numeración de versículos',
+    detail: 'Tablas adaptadas de las de Copenhagen Alliance (CC BY-SA 4.0).',
+  },
+  {
+    title: 'Liturgia de las Horas',
+    detail:
+      "Based on 'Breviarium' by Miguel Martínez (miguelms.es). Licencia Apache 2.0. Algunos textos proceden de otra edición, publicada en liturgiadelashoras.github.io.",
+  },
+  {
+    title: 'Misal y leccionario',
+    detail:
+      'Textos de España, tomados de Missale_romanum (DrVarella). Pueden diferir de la edición aprobada.',
+  },
+  {
+    title: 'Calendario y santos',
+    detail:
+      'Calendario calculado con romcal (MIT). Vidas de los santos de Sanctus, de Breviarium (MIT).',
+  },
+  {
+    title: 'Textos propios',
+    detail:
+      'El diccionario, los paralelos propios y la lista de versículos del día son obra de un modelo de inteligencia artificial. No tienen imprimátur.',
+  },
+  {
+    title: 'Tipografía',
+    detail:
+      'Noto Serif, de The Noto Project Authors (SIL Open Font License 1.1).',
+  },
+];

@@ -1,0 +1,49 @@
+import type { CalendarId } from '../../types/calendar';
+import type { Settings } from '../../types/settings';
+
+export const settingsWords = {
+  title: 'Ajustes',
+  appearance: 'Aspecto',
+  theme: 'Tema',
+  themes: {
+    system: 'Del sistema',
+    light: 'Claro',
+    dark: 'Oscuro',
+  } satisfies Record<Settings['theme'], string>,
+  fontSample: 'Dios te salve, María, llena eres de gracia.',
+  prayer: 'Oración',
+  calendar: 'Calendario litúrgico',
+  calendars: { es: 'España', general: 'General' } satisfies Record<
+    CalendarId,
+    string
+  >,
+  calendarHints: {
+    es: 'Con las fiestas propias de España y la Epifanía el 6 de enero.',
+    general:
+      'El Calendario Romano General, con la Epifanía en domingo, como en gran parte de América.',
+  } satisfies Record<CalendarId, string>,
+  rosary: 'Misterios del rosario',
+  rosaryByWeekday: 'Los del día',
+  rosaryByWeekdayHint:
+    'El rosario se abre con los misterios de cada día de la semana.',
+  rosaryLastChosen: 'Los últimos elegidos',
+  rosaryLastChosenHint:
+    'El rosario se abre con los misterios que elegiste la última vez.',
+  data: 'Tus datos',
+  privacy: 'Privacidad',
+  privacyHint:
+    'No recogemos ningún dato: todo lo tuyo se queda en este dispositivo. Solo Noticias usa internet, y se conecta directamente con quien las publica.',
+  erase: 'Borrar todos mis datos',
+  eraseQuestion: '¿Borrar todos tus datos?',
+  eraseWarning:
+    'Se borrarán tus marcadores, resaltados, notas, borradores, rosarios, puntos de lectura, ajustes y noticias guardadas. La Biblia y los demás textos se conservan. No se puede deshacer.',
+  eraseConfirm: 'Borrar todo',
+  erased: 'Se han borrado todos tus datos.',
+  eraseFailed: 'No se pudieron borrar todos tus datos. Inténtalo de nuevo.',
+  content: 'Contenido',
+  appVersion: 'Versión de la aplicación',
+  contentVersion: 'Versión del contenido',
+  dates: 'Fechas disponibles',
+  dateRange: (first: string, last: string): string => `Del ${first} al ${last}`,
+  credits: 'Créditos',
+};

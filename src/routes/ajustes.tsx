@@ -1,0 +1,2 @@
+export { default } from '../app/settings/SettingsScreen';
+export { ErrorBoundary } from '../app/shell/CrashScreen';

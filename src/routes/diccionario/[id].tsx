@@ -1,0 +1,2 @@
+export { default } from '../../app/dictionary/EntryScreen';
+export { ErrorBoundary } from '../../app/shell/CrashScreen';

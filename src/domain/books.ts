@@ -7,7 +7,7 @@ export function findBook(books: readonly Book[], id: BookId): Book | undefined {
   return books.find(book => book.id === id);
 }
 
-/** The books whose name holds the query, or that it abbreviates, in canonical order. */
+/** The books with a word that the query begins, or that it abbreviates, in canonical order. */
 export function filterBooks(books: readonly Book[], query: string): Book[] {
   const compact = (text: string): string =>
     foldText(text).replace(/[\s.]/g, '');
@@ -17,7 +17,11 @@ export function filterBooks(books: readonly Book[], query: string): Book[] {
   return books.filter(
     book =>
       named.includes(book.id) ||
-      compact(book.name).includes(typed) ||
+      book.name
+        .split(' ')
+        .some((_, at, words) =>
+          compact(words.slice(at).join('')).startsWith(typed),
+        ) ||
       compact(book.abbrev).startsWith(typed) ||
       compact(book.abbrev).replace(/^\d/, '') === key,
   );

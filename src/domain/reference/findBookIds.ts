@@ -7,7 +7,7 @@ const FILLER = new Set(
   (
     'cf cfr ver vease lectura comienzo comienza empieza principio final conclusion continuacion ' +
     'de del el la las los a al libro carta epistola evangelio segun san santo santa sto ' +
-    'profeta profecia apostol pablo pasion nuestro señor jesucristo'
+    'capitulo cap profeta profecia apostol pablo pasion nuestro señor jesucristo'
   ).split(' '),
 );
 

@@ -48,9 +48,11 @@ function tokenise(locator: string): Token[] | null {
     : null;
 }
 
+const NEAR_CHAPTERS = 3;
+
 export interface LocatorRules {
   chapters: number;
-  /** Psalms are cited one at a time, so a stray comma there never starts another. */
+  /** Psalms are cited one at a time, so a stray comma there starts no other; only a range may run into the next. */
   staysInChapter: boolean;
   /** The liturgical books write "2,1-3; 5-7" for verses; elsewhere those are chapters. */
   listsVersesAfterSemicolon?: boolean;
@@ -62,16 +64,18 @@ function opensChapter(
   range: CitedRange,
   rules: LocatorRules,
 ): boolean {
-  if (!token || !next || rules.staysInChapter) return false;
+  if (!token || !next) return false;
   const { number, joint } = token;
   const goesBack = number < (range.lastVerse ?? 0);
+  const isNear =
+    number > range.lastChapter && number <= range.lastChapter + NEAR_CHAPTERS;
   if (number > rules.chapters) return false;
+  if (rules.staysInChapter && !(isNear && joint === '-')) return false;
   if (joint === '-') {
     if (number <= range.lastChapter) return false;
     if (next.joint === '.') return goesBack;
     return next.joint === ',' && (goesBack || afterNext?.joint !== '-');
   }
-  const isNear = number > range.lastChapter && number <= range.lastChapter + 2;
   return next.joint === ',' && (goesBack || (isNear && joint !== ','));
 }
 
@@ -98,7 +102,7 @@ export function parseLocator(
     if (!range || token.joint === ';') {
       const isVerse =
         rules.chapters === 1
-          ? !(token.number === 1 && (!next || next.joint === ','))
+          ? !(token.number === 1 && (!next || hasVerse))
           : rules.listsVersesAfterSemicolon &&
             range?.verse !== undefined &&
             next?.joint !== ',';

@@ -98,6 +98,7 @@ export function parseReference(
   const plain = foldText(text)
     .replace(/[\u2010-\u2015\u2212]/g, '-')
     .replace(/\s+/g, ' ')
+    .replace(/(\d),? ?(?:versiculos?|vv?\.) ?(?=\d)/, '$1,')
     .replace(/^[^a-z\d]+/, '');
   const [, name, rest] = NAME_AND_LOCATOR.exec(plain) ?? [];
   if (!name) return [];

@@ -1,20 +1,30 @@
 import { hasVerse } from '../../../src/domain/passage';
 import { CANON } from '../../../src/domain/reference/canon';
 import { addressOf } from '../../../src/domain/verseId';
-import type { Book, Chapter } from '../../../src/types/bible';
+import type { Book } from '../../../src/types/bible';
+import type { LaidOutChapter } from './layOut';
 import { differencesOf } from './numbering';
 
 const FIRST_NT_BOOK = CANON.findIndex(([id]) => id === 'MAT');
 
-/** Where to send a reader who asks for a verse that only other Bibles have. */
-function findElsewhere(book: Book, chapters: Chapter[]): Book['elsewhere'] {
-  const elsewhere: Book['elsewhere'] = {};
-  for (const { number, verses } of chapters) {
-    verses.forEach(({ verse }, index) => {
-      for (let gap = verse + 1; gap < verses[index + 1]?.verse; gap++)
-        elsewhere[`${number}.${gap}`] = [number, verse];
+type Elsewhere = NonNullable<Book['elsewhere']>;
+
+/** The source keeps a slot for a verse that it skips or joins to the one before. */
+function emptySlots(chapters: LaidOutChapter[]): Elsewhere {
+  const elsewhere: Elsewhere = {};
+  for (const { chapter, slotCount } of chapters) {
+    chapter.verses.forEach(({ verse }, index) => {
+      const next = chapter.verses[index + 1]?.verse ?? slotCount + 1;
+      for (let gap = verse + 1; gap < next; gap++)
+        elsewhere[`${chapter.number}.${gap}`] = [chapter.number, verse];
     });
   }
+  return elsewhere;
+}
+
+/** The verses that only Hebrew- or KJV-numbered Bibles have. */
+function foreignVerses(book: Book): Elsewhere {
+  const elsewhere: Elsewhere = {};
   // Psalms differ by whole chapters, which the reference parser handles.
   if (book.id === 'PSA') return elsewhere;
   for (const numbering of ['hebrew', 'kjv'] as const) {
@@ -31,9 +41,9 @@ function findElsewhere(book: Book, chapters: Chapter[]): Book['elsewhere'] {
   return elsewhere;
 }
 
-export function describeBooks(allChapters: Chapter[]): Book[] {
+export function describeBooks(allChapters: LaidOutChapter[]): Book[] {
   return CANON.flatMap(([id, name, abbrev], index) => {
-    const chapters = allChapters.filter(chapter => chapter.bookId === id);
+    const chapters = allChapters.filter(({ chapter }) => chapter.bookId === id);
     if (!chapters.length) return [];
     const book: Book = {
       id,
@@ -42,10 +52,13 @@ export function describeBooks(allChapters: Chapter[]): Book[] {
       name,
       abbrev,
       chapters: chapters.length,
-      verseCounts: chapters.map(
-        ({ verses }) => verses[verses.length - 1].verse,
-      ),
+      verseCounts: chapters.map(({ chapter }) => chapter.verses.at(-1)!.verse),
     };
-    return [{ ...book, elsewhere: findElsewhere(book, chapters) }];
+    return [
+      {
+        ...book,
+        elsewhere: { ...emptySlots(chapters), ...foreignVerses(book) },
+      },
+    ];
   });
 }

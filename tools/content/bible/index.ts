@@ -18,7 +18,7 @@ import { readSwordModule, type SourceChapter } from './swordModule';
 function assemble(source: SourceChapter[]): BiblePart {
   const laidOut = source.map(layOut);
   const chapters = laidOut.map(({ chapter }) => chapter);
-  const books = describeBooks(chapters);
+  const books = describeBooks(laidOut);
   const verses = new Map(
     chapters.flatMap(chapter => chapter.verses.map(verse => [verse.id, verse])),
   );

@@ -38,6 +38,7 @@ function findPoetry(verses: Piece[][]): Set<Piece> {
 
 export interface LaidOutChapter {
   chapter: Chapter;
+  slotCount: number;
   /** Each footnote's text, with its italics still marked. */
   notes: Map<VerseId, string[]>;
 }
@@ -90,5 +91,9 @@ export function layOut({
       notes.set(verse.id, [...(notes.get(verse.id) ?? []), ...own]);
     }
   });
-  return { chapter: { id, bookId, number, verses }, notes };
+  return {
+    chapter: { id, bookId, number, verses },
+    slotCount: slots.length,
+    notes,
+  };
 }

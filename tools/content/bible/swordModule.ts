@@ -49,5 +49,8 @@ export function readSwordModule(sources: Sources): SourceChapter[] {
       });
     else chapters[chapters.length - 1].slots.push(slot);
   }
+  // The module's scheme goes on, empty, with books that this Bible lacks.
+  const { slots } = chapters[chapters.length - 1];
+  while (slots.at(-1) === '') slots.pop();
   return chapters;
 }

@@ -1,0 +1,92 @@
+import { foldText } from '../../domain/foldText';
+import { plainText } from '../../domain/richText';
+import { bibleCases } from '../../test/bibleCases';
+import {
+  describeFullContent,
+  fullContent,
+  sampleContent,
+} from '../../test/packs';
+
+test.each(['GEN.0', 'GEN.3', 'GEN.01', 'GEN.1.1', 'XYZ.1', ''])(
+  'there is no chapter "%s"',
+  async id => {
+    expect(await sampleContent().getChapter(id)).toBeNull();
+  },
+);
+
+test('a passage crosses chapters and stops at the limit', async () => {
+  const verses = await sampleContent().getPassage('GEN.1.31-2.9', 3);
+  expect(verses.map(verse => verse.id)).toEqual([
+    'GEN.1.31',
+    'GEN.2.1',
+    'GEN.2.2',
+  ]);
+  expect(await sampleContent().getPassage('GEN.9.9')).toEqual([]);
+});
+
+test('a footnote comes with its links', async () => {
+  const [paragraph] = await sampleContent().getFootnote('GEN.1.1');
+  expect(paragraph.flatMap(span => span.passage ?? [])).toEqual([
+    'JHN.1.1-3',
+    'GEN.1.3',
+  ]);
+  expect(await sampleContent().getFootnote('GEN.1.2')).toBeNull();
+});
+
+describeFullContent('the real Bible', () => {
+  const content = fullContent();
+  const textOf = async id => (await content.getPassage(id))[0].text;
+
+  test('every chapter has its text and its last verse, and no verse is blank or marked up', async () => {
+    expect(await content.getBooks()).toHaveLength(73);
+    for (const { chapter, last, letters } of bibleCases('chapters')) {
+      const { verses } = await content.getChapter(chapter);
+      const counted = foldText(
+        verses.map(verse => verse.text).join(''),
+      ).replace(/[^a-zñ]/g, '').length;
+      expect(verses.at(-1).id).toBe(last);
+      expect(Math.abs(counted - letters)).toBeLessThanOrEqual(
+        Math.max(20, letters / 100),
+      );
+      const faulty = verses.filter(
+        ({ text, lines }) =>
+          !/[a-z]{2}/.test(text) ||
+          /^[.,;\]]|[[(]$|[a-z]I|\w- /.test(text) ||
+          lines.some(line =>
+            /[<>{}_¾\u0001\u0002]|\( | [,.)] | {2}|^ | $|^$/.test(
+              plainText(line.text),
+            ),
+          ),
+      );
+      expect(faulty).toEqual([]);
+    }
+  });
+
+  test.each([
+    ['DEU.28.19', 'Maldito'],
+    ['DAN.3.69', 'Hielo'],
+    ['MAT.2.6', '(del) país'],
+    ['JHN.18.24', 'Anás lo envió'],
+    ['PSA.14.1', 'Salmo de David.'],
+    ['ISA.9.7', 'trono de David'],
+  ])('%s holds "%s"', async (id, words) => {
+    expect(await textOf(id)).toContain(words);
+  });
+
+  test('a heading can stand in mid-verse, and poetry outside the psalms keeps its lines', async () => {
+    const kindsOf = async (chapter, verse) =>
+      (await content.getChapter(chapter)).verses[verse - 1].lines.map(
+        line => line.kind,
+      );
+    expect(await kindsOf('JHN.18', 38)).toEqual(['prose', 'heading', 'prose']);
+    expect(await kindsOf('ISA.40', 1)).toEqual(['heading', 'poetry', 'poetry']);
+  });
+
+  test('a skipped verse leaves its footnote to the one before', async () => {
+    const { verses } = await content.getChapter('MRK.9');
+    expect(verses.map(verse => verse.verse)).not.toContain(44);
+    expect((await content.getFootnote('MRK.9.43')).map(plainText)[1]).toMatch(
+      /^44\. /,
+    );
+  });
+});

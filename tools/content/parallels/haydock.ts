@@ -1,5 +1,5 @@
 import { findBook } from '../../../src/domain/books';
-import type { Book } from '../../../src/types/bible';
+import type { Book, BookId } from '../../../src/types/bible';
 import { citationsOf, readHaydockBook, type HaydockBook } from './haydockFile';
 import type { Imported } from './link';
 import type { VerseIndex } from './verseIndex';
@@ -16,7 +16,7 @@ const OTHER_NAMES: Record<string, string | undefined> = {
 };
 
 /** How much more alike a neighbouring verse must be to replace the one cited. */
-const SHIFT_MARGIN = 0.1;
+const SHIFT_MARGIN = 0.15;
 
 /** Of the verses that each end may mean, the likeliest first, the two that share most words. */
 function bestPair(
@@ -49,17 +49,24 @@ export function importHaydock(
   const bookNamed = (name: string): HaydockBook | undefined =>
     haydock.find(book => book.name.startsWith(OTHER_NAMES[name] ?? name));
 
+  /** A last verse that holds two counts as two. */
+  function lengthHere(bookId: BookId, chapter: number): number {
+    const book = findBook(books, bookId);
+    const last = book?.verseCounts[chapter - 1] ?? 0;
+    const next = book?.elsewhere?.[`${chapter}.${last + 1}`];
+    return next?.[0] === chapter && next[1] === last ? last + 1 : last;
+  }
+
   function placesFor(
     book: HaydockBook,
     chapter: number,
     verse: number,
   ): number[] {
     const theirs = book.chapters.get(chapter);
-    const ourLast = findBook(books, book.id)?.verseCounts[chapter - 1];
     const meant = theirs?.meanings.get(verse) ?? [verse];
-    const surplus = (ourLast ?? 0) - (theirs?.lastVerse ?? 0);
+    const surplus = theirs ? lengthHere(book.id, chapter) - theirs.lastVerse : 0;
     // Where the chapters differ in length, the verse may be that many further on.
-    const shifts = surplus ? [0, surplus, 1, -1] : [0];
+    const shifts = surplus ? [0, surplus] : [0];
     return shifts.flatMap(shift =>
       meant.flatMap(
         number =>

@@ -2,14 +2,13 @@ import { strFromU8, unzipSync } from 'fflate';
 import { PARALLEL_KINDS } from '../../../src/services/content/parallelsContent';
 import { readTable } from '../readTable';
 import type { CompileInputs, PackPart, SampleInputs } from '../types';
-import { claimsByVerse } from './claims';
 import { importFootnotes } from './footnotes';
 import { importHaydock } from './haydock';
 import type { Imported } from './link';
 import { importOpenBible } from './openBible';
 import { importOwnLinks } from './ownLinks';
 import { packParallels, type ParallelsByVerse } from './packParallels';
-import { ranker } from './rank';
+import { rankLinks } from './rank';
 import { SAMPLE_PARALLELS } from './sample';
 import { importUbs } from './ubs';
 import { indexVerses, type VerseIndex } from './verseIndex';
@@ -28,7 +27,9 @@ function importAll(
   const haydock = sources
     .paths('haydock')
     .map(path => sources.text('haydock', path));
-  const own = readTable(__dirname, 'deuterocanonical-links.tsv');
+  const own = ['new', 'old'].flatMap(testament =>
+    readTable(__dirname, `links-to-${testament}-testament.tsv`),
+  );
   return {
     UBS: importUbs(ubs, index),
     'Our own': { links: importOwnLinks(own, index), skipped: [] },
@@ -64,10 +65,9 @@ export function compileParallels(inputs: CompileInputs): PackPart {
   const wording = compareWording(index.verses.map(verse => verse.text));
   const imported = Object.entries(importAll(inputs, index, wording));
   const links = imported.flatMap(([, source]) => source.links);
-  const rank = ranker(index, wording);
   const parallels: ParallelsByVerse = new Map();
-  claimsByVerse(links, wording).forEach((claims, place) => {
-    const targets = rank(place, claims).map(target => ({
+  rankLinks(links, index, wording).forEach((ranked, place) => {
+    const targets = ranked.map(target => ({
       toRef: index.passageOf(target),
       kind: target.kind,
     }));

@@ -1,3 +1,4 @@
+import { PARALLEL_KINDS } from '../../../src/services/content/parallelsContent';
 import type { ParallelKind } from '../../../src/types/parallels';
 
 /** Consecutive verses of one book, as places counted through the whole Bible. */
@@ -26,8 +27,16 @@ export interface Imported {
 
 export const lengthOf = ({ first, last }: Span): number => last - first + 1;
 
-export const placesOf = (span: Span): number[] =>
-  Array.from({ length: lengthOf(span) }, (_, offset) => span.first + offset);
-
 export const overlaps = (a: Span, b: Span): boolean =>
   a.first <= b.last && b.first <= a.last;
+
+export const unionOf = (a: Span, b: Span): Span => ({
+  first: Math.min(a.first, b.first),
+  last: Math.max(a.last, b.last),
+});
+
+/** Sorts quotations first and mere relations last. */
+export const byKind = (
+  a: { kind: ParallelKind },
+  b: { kind: ParallelKind },
+): number => PARALLEL_KINDS.indexOf(a.kind) - PARALLEL_KINDS.indexOf(b.kind);

@@ -3,10 +3,12 @@ import { toOurVerse } from '../bible/numbering';
 import type { Imported, Span } from './link';
 import { DEUTEROCANONICAL_BOOKS, type VerseIndex } from './verseIndex';
 
+/** A link with fewer has been voted down, or nobody has seconded it. */
+const LEAST_VOTES = 2;
 /** Votes are judged against the verse's best link, or this many where few have voted. */
 const FULL_VOTES = 20;
 
-/** Reads rows of "Gen.1.1, John.1.1-John.1.3, votes", leaving out those voted down. */
+/** Reads rows of "Gen.1.1, John.1.1-John.1.3, votes", in the King James numbering. */
 export function importOpenBible(
   table: string,
   books: Book[],
@@ -45,8 +47,8 @@ export function importOpenBible(
   for (const [origin, target, votes] of rows) {
     const from = spanOf(origin);
     const to = spanOf(target);
-    if (!from || !to || +votes <= 0) continue;
-    const confidence = Math.log1p(+votes) / Math.log1p(mostVotes.get(origin)!);
+    if (!from || !to || +votes < LEAST_VOTES) continue;
+    const confidence = Math.sqrt(+votes / mostVotes.get(origin)!);
     links.push({ source: 'openbible', from, to, kind: 'related', confidence });
   }
   const skipped = [...spans].flatMap(([range, span]) => (span ? [] : range));

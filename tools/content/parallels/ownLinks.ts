@@ -1,24 +1,29 @@
 import type { Link } from './link';
 import type { VerseIndex } from './verseIndex';
 
-/** Rows of our own table: a deuterocanonical passage, a New Testament one, their kind and the reason. */
+const GRADES: Record<string, Pick<Link, 'kind' | 'confidence'> | undefined> = {
+  quotation: { kind: 'quotation', confidence: 1 },
+  /** The same words or the same event. */
+  parallel: { kind: 'parallel', confidence: 1 },
+  /** One text plainly recalls the other. */
+  echo: { kind: 'related', confidence: 1 },
+  /** The same teaching or image. */
+  theme: { kind: 'related', confidence: 0.55 },
+};
+
+/** Rows of our own tables: a deuterocanonical passage, its target, a grade and the reason. */
 export function importOwnLinks(rows: string[][], index: VerseIndex): Link[] {
-  return rows.map(row => {
-    const [from] = index.spansOf(row[0]);
-    const [to] = index.spansOf(row[1]);
-    const [, , kind, reason] = row;
+  return rows.map(([origin, target, gradeName, reason]) => {
+    const [from] = index.spansOf(origin);
+    const [to] = index.spansOf(target);
+    const grade = GRADES[gradeName];
     const fail = (fault: string): never => {
-      throw new Error(`Our link ${row[0]} – ${row[1]} ${fault}`);
+      throw new Error(`Our link from ${origin} to ${target} ${fault}`);
     };
     if (!from || !to) return fail('names a verse that this Bible lacks');
-    if (
-      !index.isDeuterocanonical(from.first) ||
-      !index.isNewTestament(to.first)
-    )
-      return fail('is not from a deuterocanonical text to the New Testament');
-    if ((kind !== 'parallel' && kind !== 'related') || !reason)
-      return fail('needs a kind, parallel or related, and a reason');
-    const confidence = kind === 'parallel' ? 1 : 0.75;
-    return { source: 'own', from, to, kind, confidence };
+    if (!index.isDeuterocanonical(from.first))
+      return fail('does not start in a deuterocanonical text');
+    if (!grade || !reason) return fail('needs a grade and a reason');
+    return { source: 'own', from, to, ...grade };
   });
 }

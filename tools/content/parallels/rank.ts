@@ -1,93 +1,89 @@
-import type { Claim } from './claims';
-import { byKind, fold, type Target } from './fold';
-import { lengthOf, type Span } from './link';
-import { kindRecogniser } from './recogniseKind';
+import { claimsByVerse } from './claims';
+import { COMPARABLE, fold, LONGEST_FOLD } from './fold';
+import { judgeWith, type Target } from './judge';
+import { byKind, lengthOf, overlaps, unionOf, type Link } from './link';
 import type { VerseIndex } from './verseIndex';
 import type { Wording } from './wording';
 
-export interface RankedTarget extends Target {
-  score: number;
-}
-
-/** What identical wording adds to a score. */
-const WORDING_WEIGHT = 3;
-/** A source that gives a link at both ends adds this share of the weaker one. */
-const MUTUAL_SHARE = 0.4;
-/** A mere relation under this score is noise. */
+/** Under this score a relation is noise: one loose footnote, or a few votes, and no shared words. */
 const LEAST_SCORE = 1.9;
-/** OpenBible, which lends most links their support, lacks these books. */
-const LEAST_DEUTEROCANONICAL_SCORE = 1.5;
-/** A relation with this score is kept however crowded the verse, so that it runs both ways. */
-const STRONG_SCORE = 5;
-const MOST_TARGETS = 15;
+/** Beyond this many, only strong targets are kept. */
+const MOST_TARGETS = 20;
 /** The verses around one are already on the page. */
 const NEIGHBOURHOOD = 3;
 
-/** Each source counts once, so agreement outweighs repetition. */
-function supportOf(target: Target): number {
-  const best: Record<string, [forward: number, reversed: number]> = {};
-  for (const claim of target.claims) {
-    const weights = (best[claim.source] ??= [0, 0]);
-    const side = Number(claim.isReversed);
-    // A long range says little about the few verses of it that the target holds.
-    const share = Math.min(
-      1,
-      Math.sqrt((2 * lengthOf(target)) / lengthOf(claim)),
-    );
-    weights[side] = Math.max(weights[side], claim.weight * share);
-  }
-  return Object.values(best).reduce(
-    (sum, [a, b]) => sum + Math.max(a, b) + MUTUAL_SHARE * Math.min(a, b),
-    0,
+function isWorthOpening(place: number, target: Target): boolean {
+  const isNeighbour =
+    target.first >= place - NEIGHBOURHOOD &&
+    target.last <= place + NEIGHBOURHOOD;
+  return (
+    !isNeighbour && (target.isStrong || target.score >= LEAST_SCORE)
   );
 }
 
-/** Turns a verse's claims into the targets worth opening, best first. */
-export function ranker(
+/** Gives every strong target a way back, of the same kind, from its likest verse. */
+function mirror(byVerse: Target[][]): void {
+  const strong = byVerse.map(targets =>
+    targets.filter(target => target.isStrong).map(target => ({ ...target })),
+  );
+  strong.forEach((targets, place) => {
+    const origin = { first: place, last: place };
+    for (const { kind, score, likest } of targets) {
+      const returning = (byVerse[likest] ??= []);
+      const back = returning.find(target => overlaps(target, origin));
+      if (!back) {
+        returning.push({
+          ...origin,
+          kind,
+          score,
+          likest: place,
+          isStrong: true,
+        });
+        continue;
+      }
+      back.isStrong = true;
+      if (byKind({ kind }, back) < 0) back.kind = kind;
+    }
+  });
+}
+
+/** Joins "Mt 2,5" and "Mt 2,6" into one row, unless it would then open at a much weaker verse. */
+function joinAdjacent(targets: Target[], { verses }: VerseIndex): Target[] {
+  const joined: Target[] = [];
+  for (const target of [...targets].sort((a, b) => a.first - b.first)) {
+    const before = joined.at(-1);
+    const follows =
+      before?.last === target.first - 1 &&
+      before.kind === target.kind &&
+      verses[before.last].bookId === verses[target.first].bookId &&
+      lengthOf(before) + lengthOf(target) <= LONGEST_FOLD &&
+      before.score >= COMPARABLE * target.score;
+    if (!follows) joined.push({ ...target });
+    else {
+      Object.assign(before, unionOf(before, target));
+      before.score = Math.max(before.score, target.score);
+      before.isStrong ||= target.isStrong;
+    }
+  }
+  return joined;
+}
+
+/** Each verse's targets worth opening, best first, by its place. */
+export function rankLinks(
+  links: Link[],
   index: VerseIndex,
   wording: Wording,
-): (place: number, claims: Claim[]) => RankedTarget[] {
-  const recogniseKind = kindRecogniser(index, wording);
-
-  function judge(place: number, target: Target): RankedTarget {
-    let likest = target.first;
-    let likeness = 0;
-    for (let other = target.first; other <= target.last; other++) {
-      const found = wording.likeness(place, other);
-      if (found > likeness) [likest, likeness] = [other, found];
-    }
-    const support = supportOf(target);
-    const kind =
-      target.kind === 'related'
-        ? recogniseKind({ places: [place, likest], likeness, support })
-        : target.kind;
-    return { ...target, kind, score: support + WORDING_WEIGHT * likeness };
-  }
-
-  function isWorthOpening(place: number, target: RankedTarget): boolean {
-    if (target.kind !== 'related') return true;
-    const around: Span = {
-      first: place - NEIGHBOURHOOD,
-      last: place + NEIGHBOURHOOD,
-    };
-    if (target.first >= around.first && target.last <= around.last)
-      return false;
-    const least = [place, target.first].some(index.isDeuterocanonical)
-      ? LEAST_DEUTEROCANONICAL_SCORE
-      : LEAST_SCORE;
-    return target.score >= least;
-  }
-
-  return (place, claims) =>
+): Target[][] {
+  const judge = judgeWith(index, wording);
+  const byVerse = claimsByVerse(links, wording).map((claims, place) =>
     fold(claims)
-      .map(target => judge(place, target))
-      .filter(target => isWorthOpening(place, target))
-      .sort((a, b) => byKind(a, b) || b.score - a.score || a.first - b.first)
-      .filter(
-        ({ kind, score, claims: behind }, position) =>
-          position < MOST_TARGETS ||
-          kind !== 'related' ||
-          score >= STRONG_SCORE ||
-          behind.some(({ source }) => source === 'own'),
-      );
+      .map(folded => judge(place, folded))
+      .filter(target => isWorthOpening(place, target)),
+  );
+  mirror(byVerse);
+  return byVerse.map(targets =>
+    joinAdjacent(targets, index)
+      .sort((a, b) => byKind(a, b) || b.score - a.score)
+      .filter((target, position) => position < MOST_TARGETS || target.isStrong),
+  );
 }

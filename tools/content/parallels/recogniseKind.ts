@@ -1,48 +1,62 @@
 import { foldText } from '../../../src/domain/foldText';
 import type { ParallelKind } from '../../../src/types/parallels';
-import type { VerseIndex } from './verseIndex';
+import { GOSPELS, type VerseIndex } from './verseIndex';
 import type { Wording } from './wording';
 
-export interface Evidence {
-  /** The verse, and the one of its target that is most like it. */
-  places: [number, number];
+interface Evidence {
+  /** A verse, and the verse of its target that is most like it. */
+  place: number;
+  likest: number;
   likeness: number;
   /** The sources' summed weight. */
   support: number;
 }
 
-const ANNOUNCES_QUOTATION =
-  /\b(escrit(o|ura)|(el|del) profeta|cumpli(ese|era|o)|habeis leido|fue dicho|(dice|dijo) (isaias|david|moises|dios)|(isaias|david|moises|la ley) (dice|dijo))\b/;
-const GOSPELS = ['MAT', 'MRK', 'LUK', 'JHN'];
-const LEAST_LIKENESS = 0.2;
+type Bar = Record<'likeness' | 'support' | 'phrase', number>;
 
-/** Tells a quotation or a true parallel that no source marks as one, by the words that the two share. */
+/** The least evidence for each finding. A rare word weighs about 7 in a phrase, a common one 2. */
+const BARS = {
+  announcedQuotation: { likeness: 0.25, support: 4, phrase: 12 },
+  acrossTestaments: { likeness: 0.35, support: 4, phrase: 17 },
+  betweenGospels: { likeness: 0.4, support: 3, phrase: 12 },
+  withinTestament: { likeness: 0.55, support: 2, phrase: 20 },
+} satisfies Record<string, Bar>;
+
+const ANNOUNCES_QUOTATION =
+  /\b(esta escrito|escrito esta|escritura|(el|del) profeta|cumpli(ese|era)|habeis leido|fue dicho|(dice|dijo) (isaias|david|moises|dios)|(isaias|david|moises|la ley|dios|el mismo) (dice|dijo|ha dicho))\b/;
+
+/** Tells a quotation or a true parallel that no source marks as one, by the words that two verses share. */
 export function kindRecogniser(
-  index: VerseIndex,
+  { verses, isNewTestament }: VerseIndex,
   wording: Wording,
 ): (evidence: Evidence) => ParallelKind {
-  const { verses, isNewTestament } = index;
   const announces = (place: number): boolean =>
     ANNOUNCES_QUOTATION.test(foldText(verses[place].text));
   const isAnnounced = (place: number): boolean =>
     announces(place) ||
     (verses[place - 1].text.endsWith(':') && announces(place - 1));
 
-  return ({ places: [a, b], likeness, support }) => {
-    if (likeness < LEAST_LIKENESS || support < 2) return 'related';
-    const phrase = wording.sharedPhrase(a, b);
-    if (isNewTestament(a) !== isNewTestament(b)) {
-      const isQuotation = isAnnounced(Math.max(a, b))
-        ? phrase >= 12 && support >= 3
-        : phrase >= 22 && likeness >= 0.4 && support >= 3;
-      return isQuotation ? 'quotation' : 'related';
+  const meets = (
+    bar: Bar,
+    { place, likest, likeness, support }: Evidence,
+  ): boolean =>
+    likeness >= bar.likeness &&
+    support >= bar.support &&
+    wording.sharedPhrase(place, likest) >= bar.phrase;
+
+  return evidence => {
+    const { place, likest } = evidence;
+    if (isNewTestament(place) !== isNewTestament(likest)) {
+      const newer = Math.max(place, likest);
+      if (meets(BARS.announcedQuotation, evidence) && isAnnounced(newer))
+        return 'quotation';
+      return meets(BARS.acrossTestaments, evidence) ? 'parallel' : 'related';
     }
-    const [bookA, bookB] = [verses[a].bookId, verses[b].bookId];
+    const one = verses[place].bookId;
+    const other = verses[likest].bookId;
     const areGospels =
-      bookA !== bookB && [bookA, bookB].every(id => GOSPELS.includes(id));
-    const isParallel = areGospels
-      ? likeness >= 0.4 && phrase >= 12 && support >= 3
-      : likeness >= 0.55 && phrase >= 20;
-    return isParallel ? 'parallel' : 'related';
+      one !== other && GOSPELS.includes(one) && GOSPELS.includes(other);
+    const bar = areGospels ? BARS.betweenGospels : BARS.withinTestament;
+    return meets(bar, evidence) ? 'parallel' : 'related';
   };
 }

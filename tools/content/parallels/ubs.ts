@@ -1,11 +1,14 @@
 import { toOurVerse } from '../bible/numbering';
 import type { Imported, Link, Span } from './link';
-import type { VerseIndex } from './verseIndex';
+import { GOSPELS, type VerseIndex } from './verseIndex';
 
 const GROUP = /<Passage>.*?<\/Passage>/gs;
 const MEMBER = /<Verse [^>]*>(\w+) (\d+):([^<]*)</g;
 /** Two verses that quote one text, or are quoted by one verse, need not be much alike. */
 const INDIRECT_CONFIDENCE = 0.6;
+
+/** A group this large with no gospel in it is a refrain: "The word of the Lord came to me". */
+const REFRAIN_MEMBERS = 7;
 
 /** Links every two members of a group; a member that is a list has several spans. */
 function linksOf(members: Span[][], index: VerseIndex): Link[] {
@@ -38,8 +41,16 @@ export function importUbs(xml: string, index: VerseIndex): Imported {
       if (!span) skipped.push(`${book} ${chapter}:${range}`);
       return span ?? [];
     });
-  const links = (xml.match(GROUP) ?? []).flatMap(group =>
-    linksOf([...group.matchAll(MEMBER)].map(spansOf), index),
-  );
+  const links = (xml.match(GROUP) ?? []).flatMap(group => {
+    const members = [...group.matchAll(MEMBER)];
+    const isRefrain =
+      members.length >= REFRAIN_MEMBERS &&
+      !members.some(([, book]) => GOSPELS.includes(book)) &&
+      !(group.includes('HEB=') && group.includes('GRK='));
+    if (!isRefrain) return linksOf(members.map(spansOf), index);
+    const [, book, chapter, verse] = members[0];
+    skipped.push(`the refrain of ${book} ${chapter}:${verse}`);
+    return [];
+  });
   return { links, skipped };
 }

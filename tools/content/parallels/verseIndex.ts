@@ -16,6 +16,7 @@ export interface VerseIndex {
   isDeuterocanonical(place: number): boolean;
 }
 
+export const GOSPELS = ['MAT', 'MRK', 'LUK', 'JHN'];
 export const DEUTEROCANONICAL_BOOKS = 'TOB JDT WIS SIR BAR 1MA 2MA'.split(' ');
 
 export function indexVerses({

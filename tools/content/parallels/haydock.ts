@@ -64,7 +64,9 @@ export function importHaydock(
   ): number[] {
     const theirs = book.chapters.get(chapter);
     const meant = theirs?.meanings.get(verse) ?? [verse];
-    const surplus = theirs ? lengthHere(book.id, chapter) - theirs.lastVerse : 0;
+    const surplus = theirs
+      ? lengthHere(book.id, chapter) - theirs.lastVerse
+      : 0;
     // Where the chapters differ in length, the verse may be that many further on.
     const shifts = surplus ? [0, surplus] : [0];
     return shifts.flatMap(shift =>

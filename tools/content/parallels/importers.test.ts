@@ -48,10 +48,13 @@ describe('UBS', () => {
 });
 
 describe('OpenBible', () => {
-  const books = bible.books.filter(({ id }) => /GEN|PSA|ISA|MAT|LUK|JHN/.test(id));
+  const books = bible.books.filter(({ id }) =>
+    /GEN|PSA|ISA|MAT|LUK|JHN/.test(id),
+  );
   const read = (...rows: string[]) =>
     importOpenBible(
-      ['From To Votes', ...rows].join('\n').replace(/ /g, '\t'), books,
+      ['From To Votes', ...rows].join('\n').replace(/ /g, '\t'),
+      books,
       index,
     );
 

@@ -16,9 +16,7 @@ function isWorthOpening(place: number, target: Target): boolean {
   const isNeighbour =
     target.first >= place - NEIGHBOURHOOD &&
     target.last <= place + NEIGHBOURHOOD;
-  return (
-    !isNeighbour && (target.isStrong || target.score >= LEAST_SCORE)
-  );
+  return !isNeighbour && (target.isStrong || target.score >= LEAST_SCORE);
 }
 
 /** Gives every strong target a way back, of the same kind, from its likest verse. */

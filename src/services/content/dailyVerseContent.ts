@@ -11,7 +11,7 @@ export interface DailyVerseContent {
 
 /** The curated list's passages; their texts follow in the same order, a page to a shard. */
 export const DAILY_VERSE_LIST = 'daily_verses';
-export const DAILY_VERSES_PER_PAGE = 100;
+const DAILY_VERSES_PER_PAGE = 100;
 
 export const dailyVersePageName = (position: number): string =>
   `${DAILY_VERSE_LIST}_${Math.floor(position / DAILY_VERSES_PER_PAGE)}`;

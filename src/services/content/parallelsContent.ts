@@ -29,7 +29,7 @@ export type ParallelsIndex = Record<BookId, number[] | undefined>;
  * One string a verse, from verse 1: its targets, best first, each after the
  * digit of its kind. "0ISA.7.14 2LUK.1.31-33".
  */
-export type ParallelsShard = Record<ChapterId, string[]>;
+type ParallelsShard = Record<ChapterId, string[]>;
 
 export const parallelsShardName = (index: number): string =>
   `parallels_${index}`;

@@ -4,13 +4,13 @@ import {
 } from '../../../src/domain/reference/parseLocator';
 import type { BookId } from '../../../src/types/bible';
 
-export interface HaydockNote {
+interface HaydockNote {
   chapter: number;
   verse: number;
   text: string;
 }
 
-export interface HaydockChapter {
+interface HaydockChapter {
   lastVerse: number;
   /** What a printed verse number may mean: Psalms 9 and 113 start again at 1 halfway. */
   meanings: Map<number, number[]>;
@@ -24,7 +24,7 @@ export interface HaydockBook {
   notes: HaydockNote[];
 }
 
-export interface HaydockCitation {
+interface HaydockCitation {
   text: string;
   /** The last book named in the note so far, as printed. */
   name: string | undefined;

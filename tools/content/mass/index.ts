@@ -5,6 +5,7 @@ import type {
   MassPart,
   SampleInputs,
 } from '../types';
+import { citationOf, type Cite } from './citation';
 import { readingsOfDay } from './lectionary/readingsOfDay';
 import { memoise } from './memoise';
 import { massOfDay } from './missal/massOfDay';
@@ -36,13 +37,12 @@ export function compileMass({ sources, bible, days }: CompileInputs): MassPart {
   const unresolved = new Set<string>();
   const citer = memoise((reference: string) =>
     memoise((text: string): Citation => {
-      const citation = bible.citeLiturgy(reference, text);
+      const citation = citationOf(bible, reference, text);
       if (!citation.passage) unresolved.add(reference);
       return citation;
     }),
   );
-  const cite = (reference: string, text: string): Citation =>
-    citer(reference)(text);
+  const cite: Cite = (reference, text) => citer(reference)(text);
   const readingsOf = readingsOfDay(book, cite);
   const part = packMass(
     days,

@@ -9,7 +9,7 @@ import {
   type PrintedKind,
   type PrintedReading,
 } from './printedReadings';
-import { FOLDED_IN_YEAR_A, PICKS, PROPER_OF_MEMORIALS } from './rubrics';
+import { FOLDED_BUT_DUE, PICKS, PROPER_OF_MEMORIALS } from './rubrics';
 
 /** One place in the liturgy of the word: the text to read, then those allowed instead. */
 export type Choice = PrintedReading[];
@@ -64,10 +64,10 @@ export function readingChooser(book: Book): (day: CalendarDay) => Choice[] {
       return [{ ...picked, kind }];
     }
     const own = ofYear(key, day).filter(reading => reading.kind === kind);
-    const wantsFolded =
-      day.sundayCycle === 'A' && FOLDED_IN_YEAR_A.includes(id);
-    const isDue = ({ isFolded, cycles }: PrintedReading): boolean =>
-      wantsFolded ? cycles.includes('A') : !isFolded;
+    const [dueKind, dueCycles = ''] = FOLDED_BUT_DUE[id] ?? [];
+    const wantsFolded = dueKind === kind && dueCycles.includes(day.sundayCycle);
+    const isDue = ({ isFolded }: PrintedReading): boolean =>
+      isFolded === wantsFolded;
     return own.length
       ? own.sort((a, b) => Number(isDue(b)) - Number(isDue(a)))
       : linked(key, kind);

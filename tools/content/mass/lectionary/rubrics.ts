@@ -43,5 +43,13 @@ export const PICKS: Record<
   },
 };
 
-/** Weekdays whose usual text was read the day before in year A, which takes the folded one instead. */
-export const FOLDED_IN_YEAR_A = ['A011', 'O181I', 'O182I'];
+/** Where the text that the source folds away is the one due: by record, its kind and its Sunday cycles. */
+export const FOLDED_BUT_DUE: Record<string, [PrintedKind, string] | undefined> =
+  {
+    // In year A the usual text was read the day before.
+    A011: ['first', 'A'],
+    O181I: ['gospel', 'A'],
+    O182I: ['gospel', 'A'],
+    // The Holy Family has a gospel for each year.
+    A140: ['gospel', 'BC'],
+  };

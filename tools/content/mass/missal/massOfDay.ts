@@ -4,8 +4,9 @@ import type {
   MassSectionKey,
   MissalDay,
 } from '../../../../src/types/mass';
-import type { Block, Citation } from '../../../../src/types/text';
+import type { Block } from '../../../../src/types/text';
 import type { CalendarDay, Sources } from '../../types';
+import type { Cite } from '../citation';
 import { isEastertide, keysOf } from '../dayKeys';
 import { openBook, type Book } from '../source/book';
 import { commonOf, saintNameOf, withSaintName } from './commons';
@@ -48,7 +49,7 @@ function textsOf(book: Book, day: CalendarDay, key: PartKey): PartText[] {
 
 export function massOfDay(
   book: Book,
-  cite: (reference: string, text: string) => Citation,
+  cite: Cite,
   day: CalendarDay,
 ): Omit<MissalDay, 'id'> {
   function part(key: PartKey): MassSection {

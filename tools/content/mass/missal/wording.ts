@@ -55,15 +55,22 @@ export function prayerBlocks(lines: Line[]): Block[] {
 
 const EASTER_ALLELUIA = /\s*\(T\. ?P\.\s*Aleluya\.?\s*\)\.?/i;
 
-/** An antiphon, with its "(T. P. Aleluya)" said in Eastertide and left out otherwise. */
+/** An antiphon, which ends in Aleluya during Eastertide; outside it, "(T. P. Aleluya)" is left out. */
 export function antiphonBlocks(lines: Line[], isEaster: boolean): Block[] {
-  return lineBlocks(
-    withFullStop(lines).map(line => {
-      const [before, after] = textOf(line).split(EASTER_ALLELUIA);
-      if (after === undefined) return line;
-      const sentence = /[.!?]$|^$/.test(before) ? before : `${before}.`;
-      const text = `${sentence}${isEaster ? ' Aleluya.' : ''}${after}`;
-      return { ...line, runs: text ? [{ text }] : [] };
-    }),
-  );
+  const bare = lines
+    .map(line => {
+      const [text, after] = textOf(line).split(EASTER_ALLELUIA);
+      return after === undefined
+        ? line
+        : { ...line, runs: [{ text: text + after }] };
+    })
+    .filter(line => textOf(line));
+  const said = withFullStop(bare);
+  if (!isEaster || said.some(line => /aleluya/i.test(textOf(line))))
+    return lineBlocks(said);
+  const last = said[said.length - 1];
+  return lineBlocks([
+    ...said.slice(0, -1),
+    { ...last, runs: [...last.runs, { text: ' Aleluya.' }] },
+  ]);
 }

@@ -23,6 +23,9 @@ export const CORRECTIONS: Record<string, Correction[]> = {
   'lecturas/lecturas_adv_02#A020': [
     ['carta de apóstol', 'carta del apóstol', LETTER],
   ],
+  'lecturas/lecturas_adv_02#A022': [
+    ['11-12. 13-14', '11-12. 13', 'The psalm has 13 verses'],
+  ],
   'lecturas/lecturas_adv_03#A033': [
     ['45,6-25', '45, 6b-8. 18. 21b-25', OTHER_VERSES],
   ],
@@ -81,6 +84,7 @@ export const CORRECTIONS: Record<string, Correction[]> = {
   ],
   'lecturas/lecturas_santos_jul#0729': [['que tu eres', 'que tú eres', ACCENT]],
   'lecturas/lecturas_santos_may#0533': [
+    ['Heb 5 8-9', 'Heb 5, 8-9', CITATION],
     ['3l, 31-34', '31, 31-34', CITATION],
     ['lO, 11-18', '10, 11-18', CITATION],
     ['lbcde. 2.3', '1bcde. 2. 3', CITATION],
@@ -130,9 +134,11 @@ export const CORRECTIONS: Record<string, Correction[]> = {
   'lecturas/lecturas_to_12#O120I': [
     ['Jn 15, 26b-27a', 'Lc 7, 16', OTHER_PASSAGE, 'cicloB'],
   ],
+  'lecturas/lecturas_to_12#O124I': [['1-12, 15-16', '1-12. 15-16', CITATION]],
   'lecturas/lecturas_to_12#O125I': [['a divertidos', 'a divertirlos', LETTER]],
   'lecturas/lecturas_to_12#O126I': [['y vió', 'y vio', ACCENT]],
   'lecturas/lecturas_to_13#O130I': [['de mL El', 'de mí. El', LETTER]],
+  'lecturas/lecturas_to_13#O133I': [['12-13, 16bc', '12-13. 16bc', CITATION]],
   'lecturas/lecturas_to_13#O134I': [['Jeroboan', 'Jeroboán', ACCENT]],
   'lecturas/lecturas_to_15#O156I': [
     ['Sal 11, 1-2.3-4.7-8.14', 'Sal 9, 22-23. 24-25. 28-29. 35', OTHER_PASSAGE],
@@ -196,6 +202,7 @@ export const CORRECTIONS: Record<string, Correction[]> = {
   'lecturas/lecturas_to_33#O330I': [
     ['“Bien, siervo bueno y fiel!', '“¡Bien, siervo bueno y fiel!', MARK],
   ],
+  'lecturas/lecturas_to_33#O331I': [['54-57,62', '54-57. 62', CITATION]],
   'lecturas/lecturas_to_34#O341I': [['Jerusalen', 'Jerusalén', ACCENT]],
   'lecturas/lecturas_to_34#O344I': [
     [
@@ -217,7 +224,9 @@ export const CORRECTIONS: Record<string, Correction[]> = {
   'santos/santos_dic#1207': [
     ['Ecl 15, 5', 'Eclo 15, 5', 'Sirach, not Ecclesiastes'],
   ],
+  'santos/santos_dic#1226': [['Hch 7, 58', 'Hch 7, 59', OTHER_VERSES]],
   'santos/santos_jul#0703': [['Sal 119, 28', 'Sal 117, 28', OTHER_PASSAGE]],
+  'santos/santos_jul#0725Z': [['Mt 4, 18, 21', 'Mt 4, 18. 21', CITATION]],
   'santos/santos_jun#0628': [['Jn 15, 45', 'Jn 15, 4-5', CITATION]],
   'santos/santos_mar#0317': [['Downpatrik', 'Downpatrick', LETTER]],
   'santos/santos_may#0515': [
@@ -227,11 +236,26 @@ export const CORRECTIONS: Record<string, Correction[]> = {
       'The second belongs to the other antiphon',
     ],
   ],
+  'santos/santos_may#0532': [
+    [
+      'Sal 13, 6',
+      'Sal 12 (13), 6',
+      'Too short a text to tell the numbering by',
+    ],
+  ],
   'santos/santos_nov#1124': [
     ['hemos de gloriamos', 'hemos de gloriarnos', LETTER],
   ],
   'santos/santos_oct#1022': [['Wadowic,', 'Wadowice,', LETTER]],
   'tiempos/tiempos_advnav#A171': [['hazies', 'hazles', LETTER]],
+  'tiempos/tiempos_cuaresma#Q026': [['L.c 15', 'Lc 15', CITATION]],
+  'tiempos/tiempos_cuaresma#Q051': [
+    [
+      'Sal 55, 2',
+      'Sal 55 (56), 2',
+      'Too short a text to tell the numbering by',
+    ],
+  ],
   'tiempos/tiempos_semanasta3#SS04': [
     ['hemos de gloriamos', 'hemos de gloriarnos', LETTER],
   ],

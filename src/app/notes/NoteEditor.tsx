@@ -50,8 +50,8 @@ export function NoteEditor({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={words.title(label)}
-      // On Android, autoFocus inside a modal raises no keyboard.
-      onShow={() => field.current?.focus()}
+      // Not autoFocus: until the modal is up, the one beneath it holds the focus.
+      onShow={() => requestAnimationFrame(() => field.current?.focus())}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView

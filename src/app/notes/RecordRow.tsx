@@ -8,6 +8,7 @@ import { UiText } from '../../components/ui/UiText';
 import { commonWords } from '../../constants/words/common';
 import { notesWords } from '../../constants/words/notes';
 import { civilDateOf } from '../../domain/civilDate';
+import { dateLabel } from '../../domain/dateLabels';
 import { changedAt } from '../../domain/recordOrder';
 import { useVerseText } from '../../hooks/bible/useBibleContent';
 import { themedStyles, usePalette } from '../../hooks/useTheme';
@@ -77,7 +78,7 @@ export const RecordRow = memo(function RecordRow({
             ? notesWords.highlighted(record.colour)
             : notesWords.kinds[kind]}
           {' · '}
-          {civilDateOf(new Date(changedAt(record)))}
+          {dateLabel(civilDateOf(new Date(changedAt(record))))}
         </UiText>
         <RecordButtons
           kind={kind}

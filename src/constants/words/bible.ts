@@ -6,6 +6,7 @@ export const bibleWords = {
   edition: 'Traducción de Mons. Juan Straubinger',
   books: {
     filter: 'Libro o cita: Jn 3,16',
+    testament: 'Testamento',
     testaments: { OT: 'Antiguo Testamento', NT: 'Nuevo Testamento' },
     chapters: (count: number): string => counted(count, 'capítulo'),
     psalms: (count: number): string => counted(count, 'salmo'),

@@ -53,8 +53,10 @@ export function useVisit(
   // The address follows a turned page, and a visit that a full chain moved here.
   useEffect(() => {
     const passage = useBackStack.getState()[screen]?.passage;
-    if (isFocused && passage && passage !== address)
-      navigation.setParams({ passage } as never);
+    if (!isFocused || !passage || passage === address) return;
+    // A tick later, or the router takes a browser's Back for its own and goes back twice.
+    const timer = setTimeout(() => navigation.setParams({ passage } as never));
+    return () => clearTimeout(timer);
   }, [navigation, screen, isFocused, address, visit?.passage]);
 
   // Since iOS 26 a swipe from anywhere goes Back; here only the edge does.

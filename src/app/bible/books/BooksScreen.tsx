@@ -1,9 +1,14 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
-import { ReadingList } from '../../../components/layout/ReadingList';
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  ReadingList,
+  type ReadingListHandle,
+} from '../../../components/layout/ReadingList';
 import { Screen } from '../../../components/layout/Screen';
 import { Card } from '../../../components/ui/Card';
+import { ChoiceChips } from '../../../components/ui/ChoiceChips';
 import { IconButton } from '../../../components/ui/IconButton';
 import { Loaded } from '../../../components/ui/Loaded';
 import { SearchField } from '../../../components/ui/SearchField';
@@ -12,12 +17,17 @@ import { filterBooks } from '../../../domain/books';
 import { lookUpReference } from '../../../domain/reference/lookUpReference';
 import { useBooks } from '../../../hooks/bible/useBibleContent';
 import { links } from '../../../navigation/links';
+import { space } from '../../../theme/tokens';
 import type { Book } from '../../../types/bible';
 import { openSoleChoice, ReferenceChoices } from '../ReferenceChoices';
 import { BookRow } from './BookRow';
 import { GoOnCard } from './GoOnCard';
 
 const words = bibleWords.books;
+const TESTAMENTS = (['OT', 'NT'] as const).map(value => ({
+  value,
+  label: words.testaments[value],
+}));
 
 export default function BooksScreen(): ReactElement {
   const books = useBooks();
@@ -40,6 +50,8 @@ export default function BooksScreen(): ReactElement {
 
 function BookFinder({ books }: { books: Book[] }): ReactElement {
   const [typed, setTyped] = useState('');
+  const [top, setTop] = useState(0);
+  const list = useRef<ReadingListHandle>(null);
   const query = typed.trim();
   const shown = query ? filterBooks(books, query) : books;
   const lookup = lookUpReference(query, books);
@@ -49,11 +61,30 @@ function BookFinder({ books }: { books: Book[] }): ReactElement {
       <SearchField
         label={words.filter}
         value={typed}
-        onChangeText={setTyped}
+        onChangeText={text => {
+          setTyped(text);
+          if (text.trim()) setTop(0);
+        }}
         onSubmitEditing={() => openSoleChoice(lookup)}
       />
+      {!query && (
+        <View style={styles.testaments}>
+          <ChoiceChips
+            label={words.testament}
+            choices={TESTAMENTS}
+            chosen={books[top].testament}
+            onChoose={testament =>
+              list.current?.jumpTo(
+                books.findIndex(book => book.testament === testament),
+              )
+            }
+          />
+        </View>
+      )}
       <ReadingList
         key={query}
+        ref={list}
+        onPlaceChange={query ? undefined : setTop}
         items={shown}
         renderItem={(book, index) => (
           <BookRow
@@ -82,3 +113,7 @@ function BookFinder({ books }: { books: Book[] }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  testaments: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+});

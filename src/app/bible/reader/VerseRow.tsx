@@ -53,9 +53,7 @@ export const VerseRow = memo(function VerseRow({
     0,
     verse.lines.findIndex(line => !isHeading(line)),
   );
-  const label = [
-    bibleWords.reader.verse(verse.verse),
-    verse.text,
+  const marks = [
     isMarked && bibleWords.reader.marked,
     ...describeMarks(marker, records),
   ];
@@ -78,7 +76,7 @@ export const VerseRow = memo(function VerseRow({
       )}
       <Touchable
         testID={`verse-${verse.id}`}
-        aria-label={label.filter(Boolean).join('. ')}
+        aria-label={`${bibleWords.reader.verse(verse.verse)}. ${verse.text} ${marks.filter(Boolean).join('. ')}`}
         onPress={() => onPress(verse)}
         style={[
           styles.verse,

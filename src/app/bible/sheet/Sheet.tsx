@@ -75,6 +75,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           ]}
           enableDynamicSizing={false}
           enablePanDownToClose
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           // Only the title drags the sheet, so a drag on the text always scrolls it.
           enableContentPanningGesture={false}
           animationConfigs={OPENING}

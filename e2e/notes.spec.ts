@@ -1,0 +1,226 @@
+import {
+  closeSheet,
+  expectAccessible,
+  openSheet,
+  scrollBy,
+  sheet,
+  shown,
+  stored,
+  title,
+  verse,
+} from './support/reader';
+import { button, expect, heading, shownText, test } from './support/test';
+
+const NOTE = 'records/JHN.3.16/note';
+const field = page => page.getByRole('textbox', { name: 'Texto de la nota' });
+const toggle = (page, name) => page.getByRole('checkbox', { name });
+const records = page => page.getByTestId(/^record-/);
+const openNotes = page => page.getByRole('tab', { name: 'Notas' }).click();
+const startNote = page =>
+  page.getByRole('button', { name: 'Nota', exact: true }).click();
+
+async function openEditor(page) {
+  await page.goto('/biblia/leer/JHN.3.16');
+  await openSheet(page, 'JHN.3.16');
+  await startNote(page);
+}
+
+async function save(page, text) {
+  await field(page).fill(text);
+  await button(page, 'Guardar').last().click();
+}
+
+async function addNote(page, text) {
+  await openEditor(page);
+  await save(page, text);
+  await expect(heading(page, 'Tu nota')).toBeVisible();
+}
+
+async function remove(page, name) {
+  await button(page, name).click();
+  await page.getByRole('button', { name: 'Eliminar', exact: true }).click();
+}
+
+test('acceptance 8: a note on Jn 3,16 appears in My notes, is deleted, and leaves no bookmark', async ({
+  page,
+}) => {
+  await page.goto('/notas');
+  await expect(heading(page, 'Aún no has guardado nada')).toBeVisible();
+  await button(page, 'Abrir la Biblia').click();
+  await page.getByRole('textbox').fill('Jn 3,16');
+  await button(page, 'Ir a Juan 3,16').click();
+  await openSheet(page, 'JHN.3.16');
+  await startNote(page);
+  await save(page, 'Para la homilía');
+  await closeSheet(page);
+  await expect(verse(page, 'JHN.3.16')).toHaveAccessibleName(/\. Nota$/);
+  await openNotes(page);
+  await expect(records(page)).toHaveText([/Jn 3,16.*Para la homilía/]);
+  await remove(page, 'Eliminar la nota de Jn 3,16');
+  await expect(heading(page, 'Aún no has guardado nada')).toBeVisible();
+  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([
+    'user/settings',
+  ]);
+});
+
+test("a new colour replaces the old, and deleting the note leaves the verse's other records", async ({
+  page,
+}) => {
+  await addNote(page, 'Primera');
+  for (const name of ['Marcador', 'Resaltar en verde', 'Resaltar en rosa'])
+    await toggle(page, name).click();
+  await expect(toggle(page, 'Resaltar en rosa')).toBeChecked();
+  await remove(page, 'Eliminar la nota');
+  await expect(heading(page, 'Tu nota')).toHaveCount(0);
+
+  await page.goto('/notas');
+  await expect(records(page)).toHaveCount(2);
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Resaltados' }).click();
+  await expect(records(page)).toHaveText([/Resaltado en rosa/]);
+  await button(page, 'Editar el resaltado').click();
+  await toggle(page, 'Resaltar en azul').click();
+  await button(page, /^Jn 3,16/).click();
+  await expect(verse(page, 'JHN.3.16')).toHaveAccessibleName(
+    /Marcador\. Resaltado en azul$/,
+  );
+  await button(page, /^Volver$/).click();
+  await expect(title(page, 'Mis notas')).toBeVisible();
+});
+
+test('a note overwritten and cancelled keeps its earlier text', async ({
+  page,
+}) => {
+  await addNote(page, 'Primera');
+  await page.goto('/notas');
+  await button(page, 'Editar la nota').click();
+  await field(page).fill('Segunda');
+  await expectAccessible(page);
+  await button(page, 'Cancelar').click();
+  await button(page, 'Descartar').click();
+  await expect(records(page)).toContainText(['Primera']);
+  await page.reload();
+  await button(page, 'Editar la nota').click();
+  await expect(field(page)).toHaveValue('Primera');
+});
+
+test('a draft outlives the sheet and a restart', async ({ page }) => {
+  await openEditor(page);
+  await expect(field(page)).toBeFocused();
+  await page.keyboard.type('A medio escribir');
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Borrador sin guardar')).toBeVisible();
+  await closeSheet(page);
+  await openEditor(page);
+  await expect(field(page)).toHaveValue('A medio escribir');
+  expect(await stored(page, NOTE)).toBeUndefined();
+});
+
+test('spaces are refused, 2,001 characters are refused uncut, and markup and emoji stay text', async ({
+  page,
+}) => {
+  await openEditor(page);
+  await save(page, '  \n ');
+  await expect(page.getByRole('alert')).toContainText('Escribe algo');
+  await save(page, 'a'.repeat(2001));
+  await expect(page.getByRole('alert')).toContainText(
+    'tiene 2001 caracteres y caben 2000',
+  );
+  await expect(field(page)).toHaveValue('a'.repeat(2001));
+  expect(await stored(page, NOTE)).toBeUndefined();
+
+  const text = `<b>${'👨‍👩‍👧'.repeat(1997)}`;
+  await save(page, text);
+  await expect(sheet(page).getByText('<b>')).toHaveText(text);
+  await expect.poll(async () => (await stored(page, NOTE))?.body).toBe(text);
+});
+
+test('a failed write says so and keeps the draft and the other records', async ({
+  page,
+}) => {
+  await addNote(page, 'Primera');
+  await page.evaluate(() => {
+    const write = Storage.prototype.setItem;
+    Storage.prototype.setItem = function (key, value) {
+      if (!window.hasRoom) throw new DOMException('', 'QuotaExceededError');
+      write.call(this, key, value);
+    };
+  });
+  await toggle(page, 'Marcador').click();
+  await expect(sheet(page).getByRole('alert')).toContainText('No se pudo');
+  await expect(toggle(page, 'Marcador')).not.toBeChecked();
+  await startNote(page);
+  await save(page, 'Segunda');
+  await expect(shownText(page, 'No se pudo guardar la nota')).toBeVisible();
+  await expect(field(page)).toHaveValue('Segunda');
+  expect((await stored(page, NOTE)).body).toBe('Primera');
+
+  await page.evaluate(() => (window.hasRoom = true));
+  await button(page, 'Guardar').last().click();
+  await expect
+    .poll(async () => (await stored(page, NOTE)).body)
+    .toBe('Segunda');
+});
+
+test('a damaged value is reported, costs no other record and is never lost', async ({
+  page,
+}) => {
+  const damaged = '{"format":1,"data":{"body":"Lo que escri';
+  await addNote(page, 'Primera');
+  await toggle(page, 'Marcador').click();
+  await expect(toggle(page, 'Marcador')).toBeChecked();
+  await page.evaluate(
+    ([key, value]) => localStorage.setItem(`user/${key}`, value),
+    [NOTE, damaged],
+  );
+  await page.goto('/notas');
+  await expect(page.getByRole('status')).toContainText('está dañada');
+  await expect(records(page)).toHaveText([/Marcador/]);
+  await addNote(page, 'Segunda');
+  expect(await page.evaluate(() => Object.values(localStorage))).toContain(
+    damaged,
+  );
+});
+
+test('with 5,000 notes start-up reads none, a chapter only its own, and My notes draws a screenful', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    for (let count = 0; count < 5000; count++) {
+      const verseId = `PSA.${(count % 150) + 1}.${Math.floor(count / 150) + 1}`;
+      const at = new Date(2026, 0, 1, 0, count).toISOString();
+      const data = {
+        kind: 'note',
+        id: `${count}`,
+        verseId,
+        body: `Apunte ${count}`,
+        createdAt: at,
+        updatedAt: at,
+      };
+      localStorage.setItem(
+        `user/records/${verseId}/note`,
+        JSON.stringify({ format: 1, data }),
+      );
+    }
+    const read = Storage.prototype.getItem;
+    window.notesRead = 0;
+    Storage.prototype.getItem = function (key) {
+      if (key.includes('records/')) window.notesRead++;
+      return read.call(this, key);
+    };
+  });
+  const notesRead = () => page.evaluate(() => window.notesRead);
+  await page.goto('/');
+  await page.getByRole('tab', { name: 'Biblia' }).click();
+  await page.getByRole('textbox').fill('Sal 1');
+  expect(await notesRead()).toBe(0);
+  await button(page, 'Ir a Salmo 1').click();
+  await expect(verse(page, 'PSA.1.1')).toHaveAccessibleName(/Nota$/);
+  expect(await notesRead()).toBe(34);
+
+  await openNotes(page);
+  await expect(shownText(page, 'Apunte 4999')).toBeInViewport();
+  await scrollBy(page, 50_000);
+  await expect(shown(page, /^record-/).first()).toBeVisible();
+  expect(await records(page).count()).toBeLessThan(60);
+});

@@ -1,0 +1,315 @@
+import { verseIdsOf } from '../src/domain/passage';
+import { content } from './support/pack';
+import {
+  closeSheet,
+  expectAccessible,
+  expectAtTop,
+  expectLastRead,
+  followFirstParallel,
+  openSheet,
+  scrollBy,
+  sheet,
+  shown,
+  swipe,
+  title,
+  topVerse,
+  verse,
+} from './support/reader';
+import { button, expect, heading, shownText, test } from './support/test';
+
+const MARKED = /Pasaje señalado/;
+const firstVerseOf = async passage =>
+  verseIdsOf(passage, await content.getBooks())[0];
+const firstTarget = async id =>
+  firstVerseOf((await content.getParallels(id))[0].toRef);
+
+const WAYS_BACK = {
+  'on screen': page => button(page, /^Volver$/).click(),
+  'in the browser': page => page.goBack(),
+};
+
+test('acceptance 2: the first parallel of Génesis 1,1 opens, and Back returns', async ({
+  page,
+}) => {
+  await page.goto('/biblia');
+  await button(page, 'Génesis').click();
+  await page.getByRole('button', { name: 'Génesis 1', exact: true }).click();
+  await expect(verse(page, 'GEN.1.1')).toHaveAccessibleName(
+    / Con (pasajes|un)/,
+  );
+  await followFirstParallel(page, 'GEN.1.1');
+  const target = verse(page, await firstTarget('GEN.1.1'));
+  await expect(target).toBeInViewport();
+  await expect(target).toHaveAccessibleName(MARKED);
+  await button(page, /^Volver$/).click();
+  await expect(title(page, 'Génesis 1')).toBeVisible();
+  await expectAtTop(page, 'GEN.1.1');
+});
+
+for (const [way, goBack] of Object.entries(WAYS_BACK)) {
+  for (const reader of ['/biblia/leer', '/pasaje']) {
+    test(`Back ${way} from a parallel of Lc 1,68 restores the exact place in ${reader}`, async ({
+      page,
+    }) => {
+      await page.goto(`${reader}/LUK.1.68`);
+      await expectAtTop(page, 'LUK.1.68');
+      await scrollBy(page, -250);
+      const place = await topVerse(page);
+      await followFirstParallel(page, 'LUK.1.68');
+      await expect(shownText(page, 'Desde Lc 1,68')).toBeVisible();
+      await goBack(page);
+      await expect(verse(page, 'LUK.1.68')).toBeInViewport();
+      await expect.poll(() => topVerse(page)).toEqual(place);
+      await expectLastRead(page, place.id);
+    });
+  }
+
+  test(`25 parallels in a row are 20 steps Back ${way}, in order`, async ({
+    page,
+  }) => {
+    test.slow();
+    await page.goto('/biblia');
+    await page.getByRole('textbox').fill('Jn 3,16');
+    await button(page, 'Ir a Juan 3,16').click();
+    const trail = ['JHN.3.16'];
+    while (trail.length <= 25) {
+      const here = trail.at(-1);
+      const targets = await Promise.all(
+        (await content.getParallels(here))
+          .slice(0, 3)
+          .map(({ toRef }) => firstVerseOf(toRef)),
+      );
+      const onward = await Promise.all(
+        targets.map(id => content.getParallels(id)),
+      );
+      const choice = targets.findIndex(
+        (id, index) =>
+          !trail.slice(-3).includes(id) && onward[index].length >= 3,
+      );
+      await openSheet(page, here);
+      await page.getByTestId('parallel').nth(choice).click();
+      trail.push(targets[choice]);
+      await expect(verse(page, trail.at(-1))).toHaveAccessibleName(MARKED);
+    }
+    // Only the present screen and the one beneath it hold a page.
+    await expect(page.getByLabel('Capítulo siguiente')).toHaveCount(2);
+    for (const id of trail.slice(5, -1).reverse()) {
+      await goBack(page);
+      await expect(verse(page, id)).toHaveAccessibleName(MARKED);
+      await expect(verse(page, id)).toBeInViewport();
+      await expect(page).toHaveURL(new RegExp(id));
+    }
+    await goBack(page);
+    await expect(title(page, 'Biblia')).toBeVisible();
+  });
+}
+
+test('Sal 118,100 stays at the top through the font, the theme, a rotation, a tab and a restart', async ({
+  page,
+}) => {
+  await page.goto('/biblia/leer/PSA.118.90');
+  await expectAtTop(page, 'PSA.118.90');
+  await scrollBy(page, 500);
+  const list = await shown(page, 'reading-list').boundingBox();
+  await scrollBy(
+    page,
+    (await verse(page, 'PSA.118.100').boundingBox()).y - list.y + 5,
+  );
+  await expectAtTop(page, 'PSA.118.100');
+
+  await button(page, 'Tamaño de letra').click();
+  for (const points of [20, 22, 24, 26, 28, 26, 24, 22, 20, 18, 16, 14]) {
+    const now = parseInt(await page.getByText(/^\d+ pt$/).innerText());
+    await button(page, points > now ? 'Aumentar' : 'Reducir').click();
+    await expect(verse(page, 'PSA.118.100').getByText('ancianos')).toHaveCSS(
+      'font-size',
+      `${points}px`,
+    );
+    await expectAtTop(page, 'PSA.118.100');
+  }
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expectAtTop(page, 'PSA.118.100');
+  for (const [width, height] of [
+    [844, 390],
+    [240, 844],
+    [390, 844],
+  ]) {
+    await page.setViewportSize({ width, height });
+    await expect
+      .poll(async () => (await verse(page, 'PSA.118.100').boundingBox())?.width)
+      .toBe(Math.min(width, 720));
+    await expectAtTop(page, 'PSA.118.100');
+  }
+  await page.getByRole('tab', { name: 'Notas' }).click();
+  await expect(title(page, 'Mis notas')).toBeVisible();
+  await page.getByRole('tab', { name: 'Biblia' }).click();
+  await expectAtTop(page, 'PSA.118.100');
+
+  await expectLastRead(page, 'PSA.118.100');
+  for (const start of ['/', '/biblia']) {
+    await page.goto(start);
+    await button(page, 'Seguir leyendo').click();
+    await expectAtTop(page, 'PSA.118.100');
+  }
+  await page.reload();
+  await expectAtTop(page, 'PSA.118.100');
+});
+
+test("a parallel to a chapter's last verse is in view, marked and saved as last read", async ({
+  page,
+}) => {
+  await page.goto('/biblia/leer/ROM.15.21');
+  await openSheet(page, 'ROM.15.21');
+  await button(page, /^Is 52,15 Cita/).click();
+  await expect(verse(page, 'ISA.52.15')).toBeInViewport({ ratio: 1 });
+  await expect(verse(page, 'ISA.52.15')).toHaveAccessibleName(MARKED);
+  await expectLastRead(page, 'ISA.52.15');
+  await button(page, 'Tamaño de letra').click();
+  await button(page, 'Aumentar').click();
+  await page.getByRole('tab', { name: 'Hoy' }).click();
+  await expect(button(page, 'Seguir leyendo')).toContainText('Is 52,15');
+});
+
+test('a range stays marked across chapters', async ({ page }) => {
+  await page.goto('/pasaje/ISA.52.13-53.3');
+  await expect(verse(page, 'ISA.52.13')).toBeInViewport();
+  await expect(verse(page, 'ISA.52.12')).not.toHaveAccessibleName(MARKED);
+  await expect(verse(page, 'ISA.52.15')).toHaveAccessibleName(MARKED);
+  await button(page, 'El pasaje señalado continúa').click();
+  await expect(verse(page, 'ISA.53.3')).toHaveAccessibleName(MARKED);
+  await expect(verse(page, 'ISA.53.4')).not.toHaveAccessibleName(MARKED);
+});
+
+test('swipes cross into the next book, and the two ends stay put', async ({
+  page,
+}) => {
+  for (const [from, step, to] of [
+    ['MAL.4', 1, '1MA.1'],
+    ['2MA.15', 1, 'MAT.1'],
+    ['MAT.1', -1, '2MA.15'],
+  ]) {
+    await page.goto(`/biblia/leer/${from}`);
+    await expectAtTop(page, `${from}.1`);
+    await swipe(page, step);
+    await expectAtTop(page, `${to}.1`);
+    await expect(page).toHaveURL(`/biblia/leer/${to}`);
+  }
+  for (const [end, step, inward] of [
+    ['GEN.1', -1, 'GEN.2'],
+    ['REV.22', 1, 'REV.21'],
+  ]) {
+    await page.goto(`/biblia/leer/${end}`);
+    await expectAtTop(page, `${end}.1`);
+    await swipe(page, step);
+    // Had the first swipe moved, this one would not land next to the end.
+    await swipe(page, -step);
+    await expectAtTop(page, `${inward}.1`);
+  }
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('"Sal 23" offers both numberings, and a chapter too many is explained', async ({
+  page,
+}) => {
+  await page.goto('/biblia');
+  await page.getByRole('textbox').fill('Jn 22');
+  await expect(page.getByRole('alert')).toHaveText('Juan tiene 21 capítulos.');
+  await page.getByRole('textbox').fill('Sal 23');
+  await expect(button(page, 'Ir a Salmo 23 (24)')).toBeVisible();
+  await button(page, 'Ir a Salmo 22 (23)').click();
+  await expect(title(page, 'Salmo 22 (23)')).toBeVisible();
+});
+
+test('the books list jumps to a testament and filters by abbreviation', async ({
+  page,
+}) => {
+  await page.goto('/biblia');
+  await page.getByRole('radio', { name: 'Nuevo Testamento' }).click();
+  await expect(button(page, 'Mateo 28 capítulos')).toBeInViewport();
+  await page.getByRole('textbox').fill('hch');
+  await expect(button(page, /capítulos/)).toHaveText([/Hechos/]);
+});
+
+for (const address of [
+  '/biblia/leer/GEN.51',
+  '/pasaje/JHN.3.99',
+  '/pasaje/%3Cb%3E',
+  '/biblia/libro/XYZ',
+]) {
+  test(`${address} gets a Spanish message and a way back`, async ({ page }) => {
+    await page.goto(address);
+    await expect(
+      heading(page, /^Este (pasaje|libro) no existe$/),
+    ).toBeVisible();
+    await button(page, 'Ver los libros').click();
+    await expect(button(page, 'Génesis')).toBeVisible();
+  });
+}
+
+test('the sheet copies with the citation, unfolds its parallels and links its footnote', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/biblia/leer/MAT.1.23');
+  await openSheet(page, 'MAT.1.23');
+  await button(page, 'Copiar').click();
+  await expect(page.getByRole('alert')).toHaveText('Se ha copiado Mt 1,23.');
+  const [{ text }] = await content.getPassage('MAT.1.23');
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    `«${text}» (Mt 1,23)`,
+  );
+
+  await openSheet(page, 'MAT.1.23');
+  await expect(page.getByTestId('parallel')).toHaveCount(3);
+  await button(page, /^Ver \d+ más/).click();
+  await expect(page.getByTestId('parallel')).toHaveCount(
+    (await content.getParallels('MAT.1.23')).length,
+  );
+  await sheet(page).getByRole('link').first().click();
+  await expect(shownText(page, 'Desde Mt 1,23')).toBeVisible();
+});
+
+test('at 320 points and size 28 nothing is cut off, and the sheet scrolls to its end', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/biblia/leer/MAT.1.23');
+  await button(page, 'Tamaño de letra').click();
+  for (let step = 0; step < 5; step++) await button(page, 'Aumentar').click();
+  await openSheet(page, 'MAT.1.23');
+  const end = sheet(page).getByRole('link').last();
+  await end.scrollIntoViewIfNeeded();
+  await expect(end).toBeInViewport();
+  const cut = await page.evaluate(() =>
+    [...document.querySelectorAll('div[dir]')]
+      .filter(
+        text =>
+          text.scrollWidth > text.clientWidth + 1 ||
+          text.getBoundingClientRect().right > innerWidth,
+      )
+      .map(text => text.textContent),
+  );
+  expect(cut).toEqual([]);
+  await closeSheet(page);
+  await expectAtTop(page, 'MAT.1.23');
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`axe finds nothing serious in the ${colorScheme} Bible`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ colorScheme });
+    await page.goto('/biblia');
+    await expect(button(page, 'Génesis')).toBeVisible();
+    await expectAccessible(page);
+    await button(page, 'Génesis').click();
+    await expectAccessible(page);
+    await page.goto('/biblia/leer/MAT.1.23');
+    await openSheet(page, 'MAT.1.23');
+    await page.getByRole('checkbox', { name: 'Resaltar en azul' }).click();
+    await expectAccessible(page);
+    await closeSheet(page);
+    await expectAccessible(page);
+  });
+}

@@ -1,0 +1,81 @@
+import { content } from './support/pack';
+import {
+  expectAccessible,
+  scrollBy,
+  shown,
+  title,
+  verse,
+} from './support/reader';
+import { button, expect, heading, test } from './support/test';
+
+const hits = page => page.getByTestId(/^hit-/);
+
+async function search(page, query) {
+  await page.goto('/biblia/buscar');
+  await page.getByRole('textbox', { name: 'Palabras o cita' }).fill(query);
+}
+
+test('"creo" finds "creó", and marks exactly that word', async ({ page }) => {
+  await search(page, 'creo');
+  await expect(shown(page, 'hit-GEN.1.1').getByTestId('match')).toHaveText([
+    'creó',
+  ]);
+  await expect(heading(page, /^Génesis \d+ versículos$/)).toBeVisible();
+  await expectAccessible(page);
+  await shown(page, 'hit-GEN.1.1').click();
+  await expect(verse(page, 'GEN.1.1')).toBeInViewport();
+});
+
+test('"Dios" draws only the hits in view, and Back returns among them', async ({
+  page,
+}) => {
+  const { total } = await content.search('Dios');
+  await search(page, 'Dios');
+  await expect(page.getByRole('status')).toHaveText(`${total} versículos`);
+  await expect(hits(page).first()).toContainText('Dios');
+  await scrollBy(page, 200_000);
+  await expect(shown(page, 'hit-GEN.1.1')).toHaveCount(0);
+  await expect(hits(page).filter({ hasNotText: /dios/i })).toHaveCount(0);
+  expect(await hits(page).count()).toBeLessThan(60);
+
+  const id = await page.evaluate(
+    () =>
+      document.elementFromPoint(200, 450).closest('[data-testid^="hit-"]')
+        .dataset.testid,
+  );
+  await shown(page, id).click();
+  await expect(verse(page, id.slice('hit-'.length))).toBeInViewport();
+  await button(page, /^Volver$/).click();
+  await expect(shown(page, id)).toBeInViewport();
+});
+
+test('the hits narrow to one book', async ({ page }) => {
+  await search(page, '"pan de vida"');
+  await button(page, 'Todos los libros').click();
+  await button(page.getByRole('dialog'), /^Juan/).click();
+  await expect(heading(page, /versículos?$/)).toHaveText([/^Juan/]);
+  await expect(page.getByTestId('match').first()).toHaveText('pan de vida');
+});
+
+test('a reference is recognised, and Enter opens it', async ({ page }) => {
+  await search(page, '1co13');
+  await expect(button(page, 'Ir a 1 Corintios 13')).toBeVisible();
+  await page.keyboard.press('Enter');
+  await expect(title(page, '1 Corintios 13')).toBeVisible();
+});
+
+test('the limits and an empty result are explained', async ({ page }) => {
+  await search(page, 'pa');
+  await expect(heading(page, 'al menos 3 caracteres')).toBeVisible();
+  await page.getByRole('textbox').fill('pan '.repeat(51));
+  await expect(heading(page, 'demasiado larga')).toBeVisible();
+  await page.getByRole('textbox').fill('zzzz');
+  await expect(heading(page, 'Ningún versículo coincide')).toBeVisible();
+});
+
+test('words typed among the books lead into the search', async ({ page }) => {
+  await page.goto('/biblia');
+  await page.getByRole('textbox').fill('buen pastor');
+  await button(page, 'Buscar «buen pastor» en el texto').click();
+  await expect(hits(page).first()).toContainText(/pastor/i);
+});

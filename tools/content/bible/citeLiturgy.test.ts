@@ -44,6 +44,7 @@ describeFullContent('the real Bible', () => {
     ['Sal 115 (116), 12-13', 'PSA.115.3-4'],
     ['Sal 41, 3; 42, 3. 4', 'PSA.41.3,PSA.42.3-4'],
     ['Salmo 9 B-I: Un título', 'PSA.9.22-39'],
+    ['Sal 55, 14', 'PSA.55.13'],
     ['Salmo 18 B', 'PSA.18.8-15'],
     ['Hch 14, 14, 21b-27', 'ACT.14.21-27'],
     ['1 Jn 3, 22-24.4, 1-6', '1JN.3.22-24,1JN.4.1-6'],

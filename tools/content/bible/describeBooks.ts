@@ -1,9 +1,10 @@
 import { hasVerse } from '../../../src/domain/passage';
+import { fromHebrewPsalm } from '../../../src/domain/psalmNumbers';
 import { CANON } from '../../../src/domain/reference/canon';
 import { addressOf } from '../../../src/domain/verseId';
 import type { Book } from '../../../src/types/bible';
 import type { LaidOutChapter } from './layOut';
-import { differencesOf } from './numbering';
+import { differencesOf, type Numbering } from './numbering';
 
 const FIRST_NT_BOOK = CANON.findIndex(([id]) => id === 'MAT');
 
@@ -25,12 +26,15 @@ function emptySlots(chapters: LaidOutChapter[]): Elsewhere {
 /** The verses that only Hebrew- or KJV-numbered Bibles have. */
 function foreignVerses(book: Book): Elsewhere {
   const elsewhere: Elsewhere = {};
-  // Psalms differ by whole chapters, which the reference parser handles.
-  if (book.id === 'PSA') return elsewhere;
-  for (const numbering of ['hebrew', 'kjv'] as const) {
+  // Psalms are cited by our psalm number and the Hebrew verse.
+  const isPsalms = book.id === 'PSA';
+  const numberings: Numbering[] = isPsalms ? ['hebrew'] : ['hebrew', 'kjv'];
+  for (const numbering of numberings) {
     for (const [theirs, ours] of differencesOf(numbering)) {
       if (!theirs.startsWith(book.id)) continue;
       const [from, to] = [addressOf(theirs), addressOf(ours.main)];
+      if (isPsalms)
+        [from.chapter, from.verse] = fromHebrewPsalm(from.chapter, from.verse);
       if (
         !hasVerse(book, from.chapter, from.verse) &&
         hasVerse(book, to.chapter, to.verse)

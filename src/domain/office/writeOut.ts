@@ -22,7 +22,7 @@ const antiphonBlock = (text: string, label = 'Ant.'): Block => ({
   text,
 });
 
-/** General Instruction 34: the antiphon is given out, repeated, and said again after each stanza. */
+/** General Instruction 34: the antiphon opens the psalm and follows each stanza. */
 function invitatoryBlocks(psalm: Block[], antiphon: string): Block[] {
   const refrain = antiphonBlock(antiphon);
   return [

@@ -16,7 +16,8 @@ const EASTER_ONLY =
 const CLOSING = /[.,;:]?(?:\s*¡?\baleluya[.,!]*)+\s*$/i;
 const ENDS_IN_ALLELUIA = /aleluya[.!»"”\s]*$/i;
 
-function closed(text: string): string {
+/** With the full stop that the source often leaves out. */
+export function closed(text: string): string {
   const bare = text.trim().replace(/[,;:]$/, '');
   return /[.!?…][»"”]?$/.test(bare) ? bare : `${bare}.`;
 }

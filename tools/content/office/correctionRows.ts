@@ -24,5 +24,7 @@ export const CORRECTIONS: Correction[] = [
   ['responsorios', 7911, ' El Señor lo (la)$R', ' $El Señor lo r', 'The choice of pronoun, for a man'],
   ['responsorios', 8669, ' El Señor lo (la)$R', ' $El Señor lo r', 'The choice of pronoun, for a man'],
   ['responsorios', 9015, ' El Señor lo (la)$R', ' $El Señor la r', 'The choice of pronoun, for a woman'],
-  ['invitatorios', 14, 'que el guía', 'que él guía', 'Accent'],
+  ['lectura_breve_citas', 160, 'Dt 4', 'Dt 5', 'The commandment is in chapter 5'],
+  ['lectura_breve_citas', 3364, '26-30a', '26-27', 'The text stops there, and no source has the rest'],
+  ['cantico_evangelico_antifonas', 2412, /_Cuando llegue.*/, '', 'Of the apostles; a mend adds the right one'],
 ];

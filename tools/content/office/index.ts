@@ -5,6 +5,7 @@ import { psalmCatalog } from './book/psalmCatalog';
 import { CORRECTIONS } from './correctionRows';
 import { hourTexts, type Library } from './hourTexts';
 import { createLongReadings } from './longReadings';
+import { createProofreader } from './longReadings/proofreader';
 import { memoised } from './memoised';
 import { packOffice } from './packOffice';
 import { planDays } from './planDays';
@@ -12,6 +13,7 @@ import { officeRecords } from './records';
 import { reportFallbacks } from './reportFallbacks';
 import { readOrdinary } from './sections/ordinary';
 import { createSections } from './sections/sections';
+import { SLIPS } from './sections/slips';
 
 export { sampleOffice } from './sample';
 
@@ -22,20 +24,24 @@ export function compileOffice(inputs: CompileInputs): OfficePart {
     book: openBook(sources, catalog),
     compline: memoised(night => complineTexts(sources, catalog, night)),
   };
+  const proofreader = createProofreader(SLIPS);
   const longReadings = createLongReadings(inputs);
   const { plans, fallbacks } = planDays(
     days,
     {
       ordinary: readOrdinary(inputs),
-      sections: createSections(bible, catalog),
+      sections: createSections(bible, catalog, proofreader.mend),
       longReadings: day => longReadings.sectionsFor(day),
     },
     (hour, dated) => hourTexts(library, hour, dated),
   );
+  const stale = proofreader.unused();
+  if (stale.length)
+    throw new Error(`No hour has these slips: ${stale.join(' | ')}`);
   return {
     ...packOffice(plans),
     report: [
-      `${MENDS.length} mends of records, ${CORRECTIONS.length} corrections of words`,
+      `${MENDS.length} mends of records, ${CORRECTIONS.length} corrections and ${SLIPS.length} slips`,
       ...reportFallbacks(fallbacks, days),
       ...longReadings.report(),
     ],

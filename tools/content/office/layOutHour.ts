@@ -5,10 +5,11 @@ import type {
   OfficeSection,
 } from '../../../src/types/office';
 import type { CalendarDay } from '../types';
-import { alleluiaUse, inSeason } from './alleluia';
+import { alleluiaUse } from './alleluia';
 import type { Part, Parts, Texts } from './book/texts';
 import { hasTeDeum } from './rules/celebration';
 import { chosen } from './rules/choices';
+import { omissionRubric } from './rules/triduum';
 import type { Ordinary } from './sections/ordinary';
 import type { Sections } from './sections/sections';
 
@@ -35,7 +36,7 @@ export function layOutHour(
   }
   const sung = (section: BareSection, antiphon: string): HourStep => ({
     section,
-    antiphon: inSeason(chosen(antiphon, day), use),
+    antiphon: sections.antiphon(chosen(antiphon, day), use),
   });
 
   // General Instruction 35: the invitatory opens whichever hour is the day's first.
@@ -62,7 +63,7 @@ export function layOutHour(
     ...psalmody(),
     ...shortReading('responsory'),
     sung(canticle, need('gospelAntiphon')),
-    sections.intercessions(need('intercessions')),
+    sections.intercessions(need('intercessions'), day.title),
     sections.ourFather(need('intercessions').ourFather),
     collect('long'),
   ];
@@ -98,7 +99,12 @@ export function layOutHour(
       sections.marian(use),
     ],
   };
-  return orders[hour]().map(step =>
+  const [first, ...rest] = orders[hour]().map(step =>
     'section' in step ? step : { section: step },
   );
+  const rubric = omissionRubric(hour, day);
+  const section = rubric
+    ? sections.headed(first.section, rubric)
+    : first.section;
+  return [{ ...first, section }, ...rest];
 }

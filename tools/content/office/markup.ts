@@ -16,10 +16,10 @@ export function tidy(text: string): string {
   return text
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n ?/g, '\n')
-    .replace(/ ([,;:.!?»])/g, '$1')
-    .replace(/([¡¿«]) /g, '$1')
     .replace(/(^|[\s(¡¿_])["“](?=\S)/g, '$1«')
     .replace(/["”]/g, '»')
+    .replace(/ ([,;:.!?»])/g, '$1')
+    .replace(/([¡¿«]) /g, '$1')
     .trim();
 }
 

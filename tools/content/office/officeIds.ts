@@ -14,9 +14,8 @@ export const ALL_SOULS = 'commemoration_of_all_the_faithful_departed';
 
 const EPIPHANY_DAY = 6;
 
-const RECORD_FOR: Record<string, string> = {
-  thursday_of_the_lords_supper: 'holy_thursday',
-  // The sources follow Spain, which never has these two days before Epiphany.
+/** The sources follow Spain, which never has these two days before Epiphany. */
+export const LENDER_OF: Record<string, string | undefined> = {
   christmas_time_january_6: 'christmas_time_january_3',
   christmas_time_january_7: 'christmas_time_january_4',
 };
@@ -30,7 +29,7 @@ function recordIdOf(id: string, day: CalendarDay): string {
   }
   // On a Sunday, All Souls takes the Mass and leaves the office to the Sunday.
   if (id === ALL_SOULS && day.dayOfWeek === 0) return 'ordinary_time_31_sunday';
-  return RECORD_FOR[id] ?? id;
+  return LENDER_OF[id] ?? id;
 }
 
 /** The record of the celebration whose office is said. A few saints have none. */

@@ -24,29 +24,45 @@ interface Piece {
   children: Piece[];
 }
 
+/** The Readings and Lauds, which the hybrid reads together. */
 const MORNING_HOURS = 2;
+const MORNING_LEVELS = 3;
 
-/**
- * From narrow to wide, the shelves that a date reads anyway: its week's or its
- * month's proper, its day of the psalter, and its season or the saints' commons.
- */
-function shelvesOf(day: CalendarDay, isMorning: boolean): string[] {
-  const isSaint = day.id !== day.weekdayId;
-  const month = day.date.slice(5, 7);
-  const family = isSaint ? 'saints' : day.season;
-  const psalter = `psalter ${day.psalterWeek}.${day.dayOfWeek}`;
-  if (!isMorning) return [`later ${psalter}`, `later ${family}`];
-  const proper = isSaint ? month : (day.week ?? month);
-  return [`${family} ${proper}`, psalter, family];
+/** A stretch of the proper: a season's week, or a fortnight of the saints or of the undivided seasons. */
+function stretchOf({ id, weekdayId, week, date }: CalendarDay): string {
+  if (id === weekdayId && week !== null) return `week ${week}`;
+  if (id.endsWith('epiphany')) return 'epiphany';
+  return `${date.slice(5, 7)}.${date.slice(8) > '15' ? 2 : 1}`;
 }
 
-/** The narrowest shelf that a fair share of its readers look on. The morning's come first. */
-function homeOf({ readers }: Piece, candidates: string[][]): string {
-  for (const level of candidates) {
+/**
+ * The shelves that a date looks on anyway, from narrow to wide: for the morning
+ * its stretch of the proper, its day of the psalter and its season or the
+ * saints' commons; for the later hours, coarser ones.
+ */
+function shelvesOf(day: CalendarDay): [morning: string[], later: string[]] {
+  const { psalterWeek, dayOfWeek, date } = day;
+  const family = day.id === day.weekdayId ? day.season : 'saints';
+  const halfYear = date.slice(5) < '08' ? 1 : 2;
+  return [
+    [`${family} ${stretchOf(day)}`, `${psalterWeek}.${dayOfWeek}`, family],
+    [`later ${psalterWeek % 2}.${dayOfWeek}`, `later ${family} ${halfYear}`],
+  ];
+}
+
+/** The share of a piece's readers that must look on a shelf of each level for it to go there. */
+const LEAST_SHARES = [0.9, 0.4, 0.5, 0.4, 0];
+
+/** The narrowest shelf that enough of its readers look on. */
+function homeOf({ readers }: Piece, levels: string[][]): string {
+  const morning = levels[0].some(shelf => readers.has(shelf));
+  for (const [i, level] of levels.entries()) {
     const counts = level.map(shelf => readers.get(shelf) ?? 0);
     const most = Math.max(...counts);
     const total = counts.reduce((sum, count) => sum + count, 0);
-    if (total > 0 && most * 3 > total) return level[counts.indexOf(most)];
+    // What the morning says must never send it to the later hours' shelves.
+    if (morning && i >= MORNING_LEVELS) break;
+    if (most > total * LEAST_SHARES[i]) return level[counts.indexOf(most)];
   }
   return 'common';
 }
@@ -107,7 +123,7 @@ export function packOffice(
   }
   for (const [day, plan] of plans) {
     const root = intern(plan);
-    const [morning, later] = [shelvesOf(day, true), shelvesOf(day, false)];
+    const [morning, later] = shelvesOf(day);
     [...morning, ...later].forEach((shelf, i) =>
       (levels[i] ??= new Set()).add(shelf),
     );

@@ -1,11 +1,17 @@
 import { HOURS, type Hour, type HourStep } from '../../../src/types/office';
 import type { CalendarDay } from '../types';
+import { SEASON_LENDS } from './book/mend';
 import { partsIn, type Texts } from './book/texts';
 import { checkHour } from './checkHour';
 import type { Dated } from './hourTexts';
 import { layOutHour, type Workshop } from './layOutHour';
 import { memoised } from './memoised';
-import { datedRecordId, ownRecordId, weekdayRecordId } from './officeIds';
+import {
+  datedRecordId,
+  LENDER_OF,
+  ownRecordId,
+  weekdayRecordId,
+} from './officeIds';
 import type { DayPlan } from './packOffice';
 
 export interface PlannedDays {
@@ -52,7 +58,8 @@ export function planDays(
       const kinds = partsIn(texts).flatMap(
         part => texts.standIns?.[part] ?? [],
       );
-      const where = `${hour} of ${ownRecordId(day)}`;
+      if (LENDER_OF[day.id] && hour !== 'compline') kinds.push(SEASON_LENDS);
+      const where = `${hour} of ${LENDER_OF[day.id] ? day.id : ownRecordId(day)}`;
       return {
         steps,
         fallbacks: [...new Set(kinds)].map(kind => `${kind}: ${where}`),

@@ -71,12 +71,16 @@ const HOUR_NAMES = [
 ];
 
 function sampleWorkshop({ bible }: SampleInputs, source: Citation): Workshop {
-  const sections = createSections(bible, {
-    get: id => ({
-      heading: `${source.label}: Título de muestra`,
-      text: `${verses(`salmo ${id}`)}\n\nGloria al Padre, y al Hijo, y al Espíritu Santo.`,
-    }),
-  });
+  const sections = createSections(
+    bible,
+    {
+      get: id => ({
+        heading: `${source.label}: Título de muestra`,
+        text: `${verses(`salmo ${id}`)}\n\nGloria al Padre, y al Hijo, y al Espíritu Santo.`,
+      }),
+    },
+    words => words,
+  );
   const sung = (key: OfficeSectionKey, heading: string): BareSection => ({
     key,
     heading,

@@ -1,9 +1,18 @@
+import type { OldText } from '../longReadings/oldTexts';
 import type { OfficeRecords } from '../records';
 import type { Mend, Rows } from './mend';
 import type { PsalmCatalog } from './psalmCatalog';
 import { asStandIn, overlay, partsIn, type Texts } from './texts';
 
-function textsOfRows(rows: Rows, base: Texts, { row }: OfficeRecords): Texts {
+/** Where mends find their texts. */
+export interface Tables {
+  records: OfficeRecords;
+  catalog: PsalmCatalog;
+  oldTexts: Map<number, OldText>;
+}
+
+function textsOfRows(rows: Rows, base: Texts, tables: Tables): Texts {
+  const { row } = tables.records;
   const { invitatory, hymn, shortReading, responsory, collect } = rows;
   const [lead, ...petitions] = rows.intercessions ?? [];
   const texts: Texts = {
@@ -26,6 +35,13 @@ function textsOfRows(rows: Rows, base: Texts, { row }: OfficeRecords): Texts {
         : base.shortReading!.responsory,
     };
   }
+  if (rows.restOfReading) {
+    const [id, from] = rows.restOfReading;
+    const rest = tables.oldTexts.get(id)?.text.split(from)[1];
+    if (!rest) throw new Error(`Long reading ${id} lacks "${from}"`);
+    const reading = base.shortReading!;
+    texts.shortReading = { ...reading, text: `${reading.text} ${from}${rest}` };
+  }
   if (lead) {
     texts.intercessions = {
       lead: row('preces_intro', lead),
@@ -41,14 +57,15 @@ export function applyMend(
   texts: Texts,
   donor: Texts,
   mend: Mend,
-  records: OfficeRecords,
-  catalog: PsalmCatalog,
+  tables: Tables,
 ): Texts {
   const parts = mend.parts ?? partsIn(donor).filter(part => part !== 'collect');
   const lent = mend.standIn ? asStandIn(donor, mend.standIn) : donor;
   const borrowed = overlay(texts, lent, parts);
-  return overlay(borrowed, {
-    ...textsOfRows(mend.rows ?? {}, borrowed, records),
-    psalms: mend.psalms?.map(catalog.idOf),
-  });
+  const found = {
+    ...textsOfRows(mend.rows ?? {}, borrowed, tables),
+    psalms: mend.psalms?.map(tables.catalog.idOf),
+  };
+  const isOwn = mend.from !== undefined || !mend.standIn;
+  return overlay(borrowed, isOwn ? found : asStandIn(found, mend.standIn!));
 }

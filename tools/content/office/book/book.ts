@@ -1,5 +1,6 @@
 import type { CalendarId } from '../../../../src/types/calendar';
 import type { Sources } from '../../types';
+import { readOldTexts } from '../longReadings/oldTexts';
 import { memoised } from '../memoised';
 import { readPage } from '../pages/readPage';
 import { officeRecords, type RecordHour } from '../records';
@@ -25,6 +26,7 @@ const OF_THE_SEASON = /easter|ascension|pentecost|sunday|faithful_departed/;
 
 export function openBook(sources: Sources, catalog: PsalmCatalog): Book {
   const records = officeRecords(sources);
+  const tables = { records, catalog, oldTexts: readOldTexts(sources) };
   const repeatOf = repeatsIn(
     [...records.all('laudes'), ...records.all('vesperae')].map(
       record => record.lines('responsorios') ?? [],
@@ -66,8 +68,7 @@ export function openBook(sources: Sources, catalog: PsalmCatalog): Book {
           before,
           mend.from ? donor(hour, mend.from) : {},
           mend,
-          records,
-          catalog,
+          tables,
         ),
       captured(hour, id),
     );

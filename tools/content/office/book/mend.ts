@@ -8,6 +8,8 @@ export interface Rows {
   antiphons?: number[];
   /** The citation's id, which the text's follows. */
   shortReading?: number;
+  /** The long reading whose end completes the short one, and the words from which it does. */
+  restOfReading?: [oldTextId: number, from: string];
   /** The first line's id and the number of lines. */
   responsory?: [first: number, count: number];
   /** Several are joined into one text. */
@@ -29,7 +31,7 @@ export interface Mend {
   parts?: Part[];
   psalms?: string[];
   rows?: Rows;
-  /** The kind of fallback, where what `from` gives is not what the book prints. */
+  /** The kind of fallback, where what `from` gives (or without it, `rows`) is not what the book prints. */
   standIn?: string;
 }
 

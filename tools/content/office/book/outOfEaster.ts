@@ -9,7 +9,7 @@ const REPEAT_LINE = 3;
 /** The half of a response that is said again, as any record out of Easter time has it. */
 export type RepeatOf = (response: string) => string | undefined;
 
-export const isEasterForm = (responsory: string[]): boolean =>
+const isEasterForm = (responsory: string[]): boolean =>
   responsory.length === SHORT_RESPONSORY_LINES &&
   ALLELUIA_ALONE.test(wordsOf(responsory[REPEAT_LINE]));
 

@@ -21,7 +21,8 @@ function keyOf(heading: string): string {
   const name = heading.split(':')[0].trim();
   const [, book, chapter] = foldText(name).match(/([a-z]{1,2})\D*(\d+)/)!;
   const part = name.match(/[- ]([IV]+|[AB])$/)?.[1] ?? '';
-  return `${book}${chapter}${part}`;
+  // Samuel begins with the same letters as Salmo.
+  return `${name.startsWith('Salmo') ? '' : book}${chapter}${part}`;
 }
 
 /** Every psalm and canticle that a record names. */

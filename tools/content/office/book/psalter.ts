@@ -1,10 +1,14 @@
+import { withoutAlleluia } from '../alleluia';
+import { wordsOf } from '../markup';
 import { WEEKDAYS } from '../officeIds';
 import { partsIn, type Texts } from './texts';
 
 const ORDINARY_WEEKS = 34;
 const PSALTER_WEEKS = 4;
+/** Its Vespers are Sunday's. */
+const SATURDAY = 6;
 
-export function commonest<Value>(values: Value[]): Value {
+function commonest<Value>(values: Value[]): Value {
   const counts = new Map<string, number>();
   const keys = values.map(value => JSON.stringify(value));
   for (const key of keys) counts.set(key, (counts.get(key) ?? 0) + 1);
@@ -26,10 +30,18 @@ export function psalterDay(
   for (let week = psalterWeek; week <= ORDINARY_WEEKS; week += PSALTER_WEEKS) {
     witnesses.push(textsOf(`ordinary_time_${week}_${WEEKDAYS[dayOfWeek]}`));
   }
-  return Object.fromEntries(
+  const agreed: Texts = Object.fromEntries(
     [...new Set(witnesses.flatMap(partsIn))].map(part => [
       part,
       commonest(witnesses.map(texts => texts[part]).filter(Boolean)),
     ]),
   );
+  // Only Sunday's antiphons have an Aleluya of their own; a weekday's is Easter's, left behind.
+  const isSundays = dayOfWeek === 0 || dayOfWeek === SATURDAY;
+  return isSundays
+    ? agreed
+    : {
+        ...agreed,
+        antiphons: agreed.antiphons?.map(wordsOf).map(withoutAlleluia),
+      };
 }

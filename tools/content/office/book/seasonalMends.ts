@@ -126,6 +126,12 @@ const CHRISTMAS: Mend[] = [
 
 /** Lauds and Vespers were captured where the texts go by date, in a year when 7 January was a Tuesday. */
 const EPIPHANY: Mend[] = [
+  {
+    hours: ['laudes'],
+    ids: ['epiphany_of_the_lord'],
+    why: 'The short reading stops after its first verse; the long reading of 24 December ends with the rest',
+    rows: { restOfReading: [1426, 'Escucha: tus vigías'] },
+  },
   ...[
     ['tuesday', 'wednesday'],
     ['wednesday', 'thursday'],
@@ -264,8 +270,15 @@ const ORDINARY_TIME: Mend[] = [
   },
   {
     hours: ['vesperae'],
+    ids: ['ordinary_time_5_saturday'],
+    why: "Year C's antiphon is the apostles', whose id is next to its own",
+    rows: { gospelAntiphon: [2412, 1418] },
+  },
+  {
+    hours: ['vesperae'],
     ids: ['ordinary_time_24_saturday'],
     why: "Year C's antiphon is blank, so that of Second Vespers is said",
+    standIn: NO_FIRST_VESPERS,
     rows: { gospelAntiphon: [2469, 2096] },
   },
 ];

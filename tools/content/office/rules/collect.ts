@@ -55,7 +55,7 @@ const CONCLUSIONS = [
     short: 'Por Jesucristo, nuestro Señor.',
   },
   {
-    printed: /(Él, que|Que) vive y reina.*$/,
+    printed: /(Él,? [Qq]|Q)ue vive y reina.*$/,
     long: 'Él, que vive y reina contigo en la unidad del Espíritu Santo y es Dios por los siglos de los siglos.',
     short: 'Él, que vive y reina por los siglos de los siglos.',
   },

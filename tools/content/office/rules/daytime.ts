@@ -1,7 +1,8 @@
 import type { CalendarDay } from '../../types';
 import type { Book } from '../book/book';
 import { overlay, type Texts } from '../book/texts';
-import { ownRecordId, WEEKDAYS } from '../officeIds';
+import { wordsOf } from '../markup';
+import { WEEKDAYS, ownRecordId } from '../officeIds';
 import type { RecordHour } from '../records';
 import { isAllProper } from './celebration';
 import { weekdayTexts } from './weekday';
@@ -30,10 +31,12 @@ function hasProperAntiphon(
   hour: RecordHour,
   { antiphons }: Texts,
 ): boolean {
-  const psalter = [1, 2, 3, 4].flatMap(week =>
-    WEEKDAYS.flatMap((_, day) => book.psalter(hour, week, day).antiphons),
-  );
-  return antiphons?.length === 1 && !psalter.includes(antiphons[0]);
+  const psalter = [1, 2, 3, 4]
+    .flatMap(week =>
+      WEEKDAYS.flatMap((_, day) => book.psalter(hour, week, day).antiphons!),
+    )
+    .map(wordsOf);
+  return antiphons?.length === 1 && !psalter.includes(wordsOf(antiphons[0]));
 }
 
 /** Terce, Sext or None. */

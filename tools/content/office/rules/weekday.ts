@@ -59,8 +59,14 @@ function lateAdventAntiphons(
  * 133: the psalms follow the four-week psalter. A season's antiphons are kept
  * only with the psalms that they were captured with, except the daytime's one.
  */
-function withPsalterPsalms(own: Texts, psalter: Texts): Texts {
-  if (isSamePsalmody(own, psalter)) return own;
+function withPsalterPsalms(
+  own: Texts,
+  psalter: Texts,
+  day: CalendarDay,
+): Texts {
+  // A dated weekday's record has the right psalms only by chance.
+  const isDated = day.dayOfWeek !== 0 && datedRecordId(day) !== null;
+  if (!isDated && isSamePsalmody(own, psalter)) return own;
   const hasOneAntiphon = own.antiphons?.length === 1;
   return overlay(own, psalter, hasOneAntiphon ? ['psalms'] : PSALMODY);
 }
@@ -83,7 +89,7 @@ export function weekdayTexts(
     hour === 'officium' ? withSeasonalReadings(book, own, day) : own;
   if (hasProperPsalms(hour, day)) return texts;
   return overlay(
-    withPsalterPsalms(texts, psalter),
+    withPsalterPsalms(texts, psalter, day),
     lateAdventAntiphons(book, hour, day),
   );
 }

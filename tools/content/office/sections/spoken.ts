@@ -1,17 +1,25 @@
 import { exchange } from '../../../../src/domain/office/formulas';
 import type { BareSection } from '../../../../src/types/office';
 import type { Block } from '../../../../src/types/text';
-import { inSeason, withoutAlleluia, type AlleluiaUse } from '../alleluia';
+import {
+  closed,
+  inSeason,
+  withoutAlleluia,
+  type AlleluiaUse,
+} from '../alleluia';
 import type { Intercessions } from '../book/texts';
 import { wordsOf } from '../markup';
 
 const IN_PLACE_OF_RESPONSORY = /^\$En lugar del responsorio[^$]*\$/;
 const ALLELUIAS = 'Aleluya, aleluya.';
+const SAINT = /\bsan(t[ao])? N\./;
 const OTHER_PETITION = /\s*\(o bien:\s*/i;
 
 export function verseSection(lines: string[], use: AlleluiaUse): BareSection {
   // The Pillar's record offers a second verse.
-  const [versicle, response] = lines.map(line => inSeason(wordsOf(line), use));
+  const [versicle, response] = lines.map(line =>
+    inSeason(closed(wordsOf(line)), use),
+  );
   return {
     key: 'verse',
     heading: 'Versículo',
@@ -41,20 +49,23 @@ export function responsorySection(
           text: wordsOf(lines[0].replace(IN_PLACE_OF_RESPONSORY, '')),
         },
       ]
-    : responsoryLines(lines.map(wordsOf), use).map((text, i) => ({
+    : responsoryLines(lines.map(wordsOf).map(closed), use).map((text, i) => ({
         kind: i % 2 ? 'response' : 'versicle',
         text,
       }));
   return { key: 'responsory', heading: 'Responsorio breve', blocks };
 }
 
-/** Its two halves. A few have only one, or lack their stop. */
-function petitionBlocks(markup: string): Block[] {
+/** Its two halves. A few have only one, lack their stop, or end in the response itself. */
+function petitionBlocks(markup: string, response: string): Block[] {
   const whole = markup.replace(/^- /, '').replace(/(?<=\p{L})$/u, '.');
   const [first, second] = whole.split('_').map(wordsOf);
+  const rest = second?.endsWith(response)
+    ? second.slice(0, -response.length).trim()
+    : second;
   return [
     { kind: 'paragraph', text: first },
-    ...(second ? [{ kind: 'petition', text: second } as const] : []),
+    ...(rest ? [{ kind: 'petition', text: rest } as const] : []),
   ];
 }
 
@@ -65,18 +76,20 @@ function withoutOthers(petitions: string[]): string[] {
     .map(petition => petition.replace(OTHER_PETITION, ''));
 }
 
-export function intercessionsSection({
-  lead,
-  response,
-  petitions,
-}: Intercessions): BareSection {
+/** `saint` is the name for which a common prints "santa N." */
+export function intercessionsSection(
+  { lead, response, petitions }: Intercessions,
+  saint: string,
+): BareSection {
   return {
     key: 'intercessions',
     heading: 'Preces',
     blocks: [
       { kind: 'paragraph', text: wordsOf(lead) },
       { kind: 'response', text: wordsOf(response) },
-      ...withoutOthers(petitions).flatMap(petitionBlocks),
+      ...withoutOthers(petitions).flatMap(petition =>
+        petitionBlocks(petition.replace(SAINT, saint), wordsOf(response)),
+      ),
       { kind: 'rubric', text: 'Se pueden añadir algunas intenciones libres.' },
     ],
   };

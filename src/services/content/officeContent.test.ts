@@ -1,0 +1,156 @@
+import { addDays } from '../../domain/civilDate';
+import { blocksText } from '../../domain/richText';
+import {
+  describeFullContent,
+  FULL_PACK,
+  fullContent,
+  sampleContent,
+} from '../../test/packs';
+import { HOURS } from '../../types/office';
+import { createContentRepository } from './contentRepository';
+import { folderShardSource } from './folderShardSource';
+
+const datesOf = (year: number) =>
+  Array.from({ length: 365 }, (_, i) => addDays(`${year}-01-01`, i));
+const only = (sections, key: string) =>
+  sections.filter(section => section.key === key);
+const antiphonsOf = ({ blocks }) =>
+  blocks.filter(({ kind }) => kind === 'antiphon').map(({ text }) => text);
+const psalmsOf = sections =>
+  only(sections, 'psalm').map(({ source }) =>
+    source.passage.split(/[.,]/, 2).join('.'),
+  );
+
+describe('on the sample pack', () => {
+  const content = sampleContent();
+
+  test('every hour is there, and the hybrid has one invitatory and one hymn', async () => {
+    const day = await content.getDay('2031-07-09', 'general');
+    for (const hour of HOURS) {
+      expect(await content.getOffice(day, hour)).not.toBeNull();
+    }
+    const { sections } = await content.getOffice(day, 'hybrid');
+    expect(only(sections, 'invitatory')).toHaveLength(1);
+    expect(only(sections, 'hymn')).toHaveLength(1);
+    expect(blocksText(sections.at(-1).blocks)).toContain('muestra de Laudes');
+  });
+
+  test('a day without an office gives no text', async () => {
+    const day = await content.getDay('2031-07-09', 'es');
+    const bare = { ...day, breviaryId: '' };
+    expect(await content.getOffice(bare, 'hybrid')).toBeNull();
+  });
+});
+
+describeFullContent('on the real pack', () => {
+  const content = fullContent();
+  const pray = async (date: string, hour = 'hybrid', calendar = 'es') =>
+    (await content.getOffice(await content.getDay(date, calendar), hour))
+      .sections;
+  const gospelAntiphon = async (date: string, hour?: string) =>
+    antiphonsOf(only(await pray(date, hour), 'gospelCanticle')[0])[0];
+  const collect = async (date: string, hour: string, calendar?: string) =>
+    blocksText(
+      only(await pray(date, hour, calendar), 'closingPrayer')[0].blocks,
+    );
+
+  test('each psalm and canticle is framed by its antiphon, and Dn 3,57-88 alone has no Gloria', async () => {
+    const sections = await pray('2027-01-06');
+    const sung = [
+      ...only(sections, 'psalm'),
+      ...only(sections, 'gospelCanticle'),
+    ];
+    expect(sung).toHaveLength(7);
+    for (const { blocks, source } of sung) {
+      expect(blocks[0].kind).toBe('antiphon');
+      expect(blocks.at(-1)).toEqual(blocks[0]);
+      expect(blocksText([blocks.at(-2)]).startsWith('Gloria al Padre')).toBe(
+        !source.label.startsWith('Daniel 3, 57-88'),
+      );
+    }
+  });
+
+  test("the Benedictus has its own year's antiphon alone", async () => {
+    const yearB = await gospelAntiphon('2027-01-24');
+    const yearC = await gospelAntiphon('2028-01-23');
+    expect(yearB).toMatch(/^«Convertíos y creed[^.]*\.$/);
+    expect(yearC).toMatch(/^El Espíritu del Señor[^.]*\.$/);
+  });
+
+  test('the Annunciation has Aleluya in Easter time and none in Lent', async () => {
+    const easter = await pray('2027-04-05');
+    const antiphons = easter.flatMap(antiphonsOf);
+    expect(antiphons.filter(text => !text.endsWith('Aleluya.'))).toEqual([]);
+    expect(JSON.stringify(await pray('2030-03-25'))).not.toMatch(/aleluya/i);
+    expect(psalmsOf(easter).slice(0, 3)).toEqual(['PSA.2', 'PSA.18', 'PSA.44']);
+  });
+
+  test("Spain's 7 January has that date's texts with Thursday's psalms", async () => {
+    const sections = await pray('2027-01-07');
+    expect(psalmsOf(sections).join(' ')).toBe(
+      'PSA.43 PSA.43 PSA.43 PSA.79 ISA.12 PSA.80',
+    );
+    expect(only(sections, 'secondReading')[0].source).toContain('Crisólogo');
+    expect(await collect('2027-01-07', 'lauds')).toBe(
+      await collect('2027-01-04', 'lauds', 'general'),
+    );
+  });
+
+  test('each day after Epiphany has a collect of its own', async () => {
+    const dates = ['04', '05', '06', '07', '08'].map(day => `2027-01-${day}`);
+    const collects = await Promise.all(
+      dates.map(date => collect(date, 'lauds', 'general')),
+    );
+    expect(new Set(collects).size).toBe(dates.length);
+  });
+
+  test('a psalm carries both numbers and opens the verses of its part', async () => {
+    expect(only(await pray('2027-01-07'), 'psalm')[1].source).toEqual({
+      label: 'Salmo 43 (44), 10-17',
+      passage: 'PSA.43.10-17',
+    });
+  });
+
+  test("the fourth Sunday's First Vespers have the O antiphon of their date", async () => {
+    expect(await gospelAntiphon('2027-12-18', 'vespers')).toMatch(/^Oh Adonai/);
+  });
+
+  test('St James is prayed to for Spain only in Spain', async () => {
+    expect(await collect('2028-07-25', 'lauds')).toContain('España');
+    const elsewhere = await pray('2028-07-25', 'lauds', 'general');
+    expect(JSON.stringify(elsewhere)).not.toContain('España');
+  });
+
+  test("no saint's Lauds or Vespers hold the intercessions of a Sunday or weekday", async () => {
+    const leads = { season: new Set<string>(), saints: new Map() };
+    for (const date of [2027, 2028, 2029].flatMap(datesOf)) {
+      const { id, rank, evening } = await content.getDay(date, 'es');
+      // The saints of the Christmas octave have its Vespers.
+      if (rank === 'solemnity' || date.slice(5) > '12-25') continue;
+      for (const hour of ['lauds', 'vespers']) {
+        const isEve = hour === 'vespers' && evening.isFirstVespers;
+        if (isEve && !evening.celebration.endsWith('sunday')) continue;
+        const [{ blocks }] = only(await pray(date, hour), 'intercessions');
+        const isSaints = !isEve && ['memorial', 'feast'].includes(rank);
+        if (isSaints) leads.saints.set(blocks[0].text, id);
+        else leads.season.add(blocks[0].text);
+      }
+    }
+    const strays = [...leads.saints].filter(([lead]) => leads.season.has(lead));
+    expect(strays.map(([, id]) => id)).toEqual([]);
+  });
+
+  test('a cold hybrid office reads at most 600 KB', async () => {
+    const source = folderShardSource(FULL_PACK);
+    for (const date of datesOf(2027)) {
+      let bytes = 0;
+      const cold = createContentRepository(async name => {
+        const json = await source(name);
+        bytes += Buffer.byteLength(json);
+        return json;
+      });
+      await cold.getOffice(await cold.getDay(date, 'es'), 'hybrid');
+      expect(bytes).toBeLessThanOrEqual(600_000);
+    }
+  });
+});

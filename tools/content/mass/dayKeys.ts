@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import type { MassBook } from '../../../src/services/content/massContent';
 import type { CalendarDay } from '../types';
 
 /** Where a celebration's texts are, as "dir/name#id". */
@@ -55,16 +56,18 @@ export function keysOf(day: CalendarDay, id = day.id): RecordKeys {
   return keys;
 }
 
-/** Equal for two days that must have the same Mass and readings. */
-export function variantOf(day: CalendarDay): string {
+/** Equal for two days that must have the same texts in that book. */
+export function variantOf(book: MassBook, day: CalendarDay): string {
   const goesByDate = day.season === 'advent' || day.season === 'christmas';
   return [
     day.calendar,
     day.id,
     day.weekdayId,
     day.dayOfWeek,
-    day.sundayCycle,
-    day.weekdayCycle,
+    // The missal heeds the Sunday cycle only on Sundays and in Lent.
+    (book === 'lectionary' || day.dayOfWeek === 0 || day.season === 'lent') &&
+      day.sundayCycle,
+    book === 'lectionary' && day.weekdayCycle,
     goesByDate && day.date.slice(5),
   ].join();
 }

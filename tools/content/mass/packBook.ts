@@ -50,15 +50,18 @@ export function packBook(
     return id;
   }, JSON.stringify);
 
-  const idOf = memoise((day: CalendarDay): string => {
-    try {
-      const { sections, ...rest } = textsOf(day);
-      return enter({ ...rest, at: sections.map(addressOf) });
-    } catch (cause) {
-      const what = `The ${book} of ${day.date} ${day.calendar} (${day.id})`;
-      throw new Error(`${what}: ${(cause as Error).message}`, { cause });
-    }
-  }, variantOf);
+  const idOf = memoise(
+    (day: CalendarDay): string => {
+      try {
+        const { sections, ...rest } = textsOf(day);
+        return enter({ ...rest, at: sections.map(addressOf) });
+      } catch (cause) {
+        const what = `The ${book} of ${day.date} ${day.calendar} (${day.id})`;
+        throw new Error(`${what}: ${(cause as Error).message}`, { cause });
+      }
+    },
+    day => variantOf(book, day),
+  );
   days.forEach(idOf);
 
   return {

@@ -10,8 +10,10 @@ const LEFTOVER = /[$_`<>{}\\*|\uFFFD]|&#?\w+;|[RV]\/\.|\(T\. ?P\.|[ßäöàèì�
 const FOREIGN_WORD =
   /(?<![\p{L}-])(the|and|und|der|che|il|nel|não|est|et|nous)(?![\p{L}-])/u;
 
-const textOf = memoise((section: PrayerSection['blocks']) =>
-  blocksText(section),
+const textOf = memoise(blocksText);
+
+const leftoverIn = memoise(
+  (text: string) => text.match(LEFTOVER) ?? text.match(FOREIGN_WORD),
 );
 
 function problemOf(
@@ -23,8 +25,7 @@ function problemOf(
     const text = textOf(blocks);
     if (text.length < SHORTEST_TEXT) return 'is empty';
     const stray =
-      text.match(LEFTOVER) ??
-      text.match(FOREIGN_WORD) ??
+      leftoverIn(text) ??
       // On Good Friday the priest names the pope and the bishop.
       (section.key === 'rite' ? null : text.match(/\bN\./)) ??
       (isLent ? text.match(/aleluya/i) : null) ??

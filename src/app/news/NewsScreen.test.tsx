@@ -1,11 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import {
   act,
-  configure,
   fireEvent,
-  render,
   screen,
   waitFor,
   waitForElementToBeRemoved,
@@ -13,10 +10,10 @@ import {
 import { Image } from 'expo-image';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Dimensions, RefreshControl } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { configuredNews } from '../../services/news/configuredNews';
 import { eraseUserData } from '../../stores/eraseUserData';
 import { useToastStore } from '../../stores/toastStore';
+import { renderScreen } from '../../test/renderScreen';
 import cache from '../../test/storedFormat1/news.json';
 import NewsScreen from './NewsScreen';
 
@@ -25,11 +22,9 @@ jest.mock('../../services/news/configuredNews', () => ({
   configuredNews: jest.requireActual('../../test/newsStandIn').newsStandIn(),
 }));
 
-configure({ asyncUtilTimeout: 20_000 });
 Dimensions.set({ window: { width: 390, height: 844, scale: 1, fontScale: 1 } });
 
 const { items } = cache.data;
-const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const clearThumbnails = jest
   .spyOn(Image, 'clearMemoryCache')
   .mockResolvedValue(true);
@@ -39,17 +34,7 @@ const isRefreshing = value =>
 
 async function openNews() {
   configuredNews.answer = items;
-  render(
-    <SafeAreaInsetsContext value={INSETS}>
-      <QueryClientProvider
-        client={
-          new QueryClient({ defaultOptions: { queries: { retry: false } } })
-        }
-      >
-        <NewsScreen />
-      </QueryClientProvider>
-    </SafeAreaInsetsContext>,
-  );
+  renderScreen(<NewsScreen />);
   await screen.findByText('Noticia guardada');
   await isRefreshing(false);
 }

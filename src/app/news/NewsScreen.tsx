@@ -3,11 +3,12 @@ import Newspaper from 'lucide-react-native/icons/newspaper';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl } from 'react-native';
 import { Banner } from '../../components/layout/Banner';
 import { Screen } from '../../components/layout/Screen';
 import { IconButton } from '../../components/ui/IconButton';
 import { Notice } from '../../components/ui/Notice';
+import { Spinner } from '../../components/ui/Spinner';
 import { commonWords } from '../../constants/words/common';
 import { newsWords as words } from '../../constants/words/news';
 import { useListPadding } from '../../hooks/useListPadding';
@@ -67,15 +68,7 @@ function Headlines({
 }
 
 function NoHeadlines({ isOffline, isRefreshing, refresh }: News): ReactElement {
-  const { accent } = usePalette();
-  if (isRefreshing)
-    return (
-      <ActivityIndicator
-        aria-label={commonWords.loading}
-        color={accent}
-        style={styles.waiting}
-      />
-    );
+  if (isRefreshing) return <Spinner />;
   return (
     <Notice
       glyph={isOffline ? WifiOff : Newspaper}
@@ -85,5 +78,3 @@ function NoHeadlines({ isOffline, isRefreshing, refresh }: News): ReactElement {
     />
   );
 }
-
-const styles = StyleSheet.create({ waiting: { flexGrow: 1 } });

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BlockView } from '../../components/prayer/BlockView';
 import { BookText } from '../../components/ui/BookText';
 import { CitationLink } from '../../components/ui/CitationLink';
 import { rosaryWords as words } from '../../constants/words/rosary';
@@ -7,61 +8,55 @@ import { MYSTERIES } from '../../domain/rosary/mysteries';
 import { PRAYER_LINES } from '../../domain/rosary/steps';
 import { useCitation } from '../../hooks/useCitation';
 import { space } from '../../theme/tokens';
-import type { MysterySet, RosaryMystery, RosaryStep } from '../../types/rosary';
-
-const RUBRIC_SCALE = 0.88;
+import type { PassageId } from '../../types/bible';
+import type { MysterySet, RosaryPrayer, RosaryStep } from '../../types/rosary';
 
 interface StepTextProps {
   set: MysterySet;
   step: RosaryStep;
 }
 
-/** The prayer to say, or the mystery to announce. */
+/** The mystery to announce, or the prayer to say under its mystery's title. */
 export function StepText({
   set,
   step: { kind, decade },
 }: StepTextProps): ReactElement {
   const mystery = MYSTERIES[set][decade - 1];
-  if (kind === 'mystery')
-    return (
-      <Announcement name={words.mysteryName(set, decade)} mystery={mystery} />
-    );
+  const isMystery = kind === 'mystery';
   return (
-    <View style={styles.text}>
+    <View>
       {decade > 0 && (
-        <BookText face="italic" tone="rubric" scale={RUBRIC_SCALE}>
-          {mystery.title}
-        </BookText>
+        <BlockView
+          block={{
+            kind: 'rubric',
+            text: isMystery ? words.mysteryName(set, decade) : mystery.title,
+          }}
+        />
       )}
-      <BookText role="heading" face="bold">
-        {words.prayers[kind]}
+      <BookText role="heading" face="bold" style={styles.heading}>
+        {isMystery ? mystery.title : words.prayers[kind]}
       </BookText>
-      {PRAYER_LINES[kind].map(line => (
-        <BookText key={line}>{line}</BookText>
-      ))}
+      {isMystery ? (
+        <PassageLink passage={mystery.ref} />
+      ) : (
+        <Prayer kind={kind} />
+      )}
     </View>
   );
 }
 
-function Announcement({
-  name,
-  mystery,
-}: {
-  name: string;
-  mystery: RosaryMystery;
-}): ReactElement {
-  const citation = useCitation(mystery.ref);
-  return (
-    <View style={styles.text}>
-      <BookText face="italic" tone="rubric" scale={RUBRIC_SCALE}>
-        {name}
-      </BookText>
-      <BookText role="heading" face="bold">
-        {mystery.title}
-      </BookText>
-      {citation && <CitationLink {...citation} />}
-    </View>
-  );
+function Prayer({ kind }: { kind: RosaryPrayer }): ReactNode {
+  const lines = PRAYER_LINES[kind];
+  // The Creed is prose; the others are set line by line.
+  if (kind !== 'creed') return <BlockView block={{ kind: 'stanza', lines }} />;
+  return lines.map(text => (
+    <BlockView key={text} block={{ kind: 'paragraph', text }} />
+  ));
 }
 
-const styles = StyleSheet.create({ text: { gap: space.xs } });
+function PassageLink({ passage }: { passage: PassageId }): ReactNode {
+  const citation = useCitation(passage);
+  return citation && <CitationLink {...citation} />;
+}
+
+const styles = StyleSheet.create({ heading: { paddingBottom: space.xs } });

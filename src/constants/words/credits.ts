@@ -8,7 +8,7 @@ export const credits = [
   {
     title: 'Paralelos',
     detail:
-      'Referencias cruzadas de OpenBible.info (CC BY), pasajes paralelos de United Bible Societies (CC BY-SA 4.0) y referencias de la Biblia de Haydock. Se han seleccionado y renumerado, y el resultado se comparte bajo CC BY-SA 4.0.',
+      'Referencias cruzadas de OpenBible.info (CC BY), UBS Parallel Passage Database, © 2023 United Bible Societies (CC BY-SA 4.0) y referencias de la Biblia de Haydock. Se han seleccionado y renumerado, y el resultado se comparte bajo CC BY-SA 4.0.',
   },
   {
     title: 'Numeración de versículos',
@@ -27,7 +27,7 @@ export const credits = [
   {
     title: 'Calendario y santos',
     detail:
-      'Calendario calculado con romcal (MIT). Vidas de los santos de Sanctus, de Breviarium (MIT).',
+      'Calendario calculado con romcal (MIT). Vidas de los santos de Sanctus, de Miguel Martínez (MIT), y del misal.',
   },
   {
     title: 'Textos propios',

@@ -1,7 +1,7 @@
 import { MOST_FEED_BYTES } from '../src/domain/news/parseFeed';
 import { HTML_PAGE, rss, rssItem, rssOf } from '../src/test/feeds';
 import { FEED, standInFeed } from './support/feed';
-import { stored } from './support/stored';
+import { allStored } from './support/allStored';
 import { button, expect, heading, open, shownText, test } from './support/test';
 
 const headlines = page => button(page, /Agencia de prueba/);
@@ -9,7 +9,7 @@ const banner = page => shownText(page, /^Sin conexión/);
 const toast = page => page.getByRole('alert');
 // A browser has no pull to refresh; NewsScreen.test.tsx pulls.
 const refresh = page => button(page, 'Actualizar las noticias').click();
-const cached = async page => (await stored(page))['user/news']?.items;
+const cached = async page => (await allStored(page))['user/news']?.items;
 
 async function openWithCache(page) {
   const feed = await standInFeed(page);
@@ -112,7 +112,10 @@ test('with no cache, ten seconds of silence end in the message and a way on', as
   const feed = await standInFeed(page, 'silence');
   await open(page, '/noticias');
   await expect.poll(() => feed.requests).toBe(1);
-  await page.clock.fastForward(10_000);
+  const dropped = page.waitForEvent('requestfailed');
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 10_000));
+  await dropped;
+  await page.clock.resume();
   await expect(heading(page, 'Noticias no disponibles')).toBeVisible();
   await expect(shownText(page, 'Comprueba tu conexión.')).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { stored } from './support/stored';
+import { allStored } from './support/allStored';
 import { button, expect, heading, open, shownText, test } from './support/test';
 
 const TUESDAY = '2027-01-05T20:00:00+01:00';
@@ -8,7 +8,7 @@ const ring = page =>
 const isAtStep = (page, step) =>
   expect(ring(page)).toHaveAttribute('aria-valuenow', `${step}`);
 const radio = (page, name) => page.getByRole('radio', { name });
-const latest = async page => (await stored(page))['user/rosary']?.latest;
+const latest = async page => (await allStored(page))['user/rosary']?.latest;
 
 async function openRosary(page) {
   await open(page, '/rosario', TUESDAY);
@@ -54,7 +54,7 @@ test('check 6: on Tuesday the Sorrowful mysteries, and 73 taps complete and save
   await button(page, 'Rezar otro rosario').click();
   await button(page, 'Siguiente').click();
   await expect
-    .poll(() => stored(page))
+    .poll(() => allStored(page))
     .toMatchObject({
       [`user/pastRosaries/${completed.id}`]: completed,
       'user/rosary': { latest: { step: 2 } },
@@ -159,7 +159,7 @@ test('other mysteries can be chosen, and become the default if Settings says so'
 
   await page.goto('/ajustes');
   await radio(page, 'Los últimos elegidos').click();
-  await expect.poll(() => stored(page)).toHaveProperty(['user/settings']);
+  await expect.poll(() => allStored(page)).toHaveProperty(['user/settings']);
   await page.goto('/rosario');
   await expect(radio(page, 'Luminosos')).toBeChecked();
 });

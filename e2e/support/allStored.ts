@@ -1,5 +1,5 @@
 /** Everything in the device's storage, by key and without the format's wrapping. */
-export const stored = page =>
+export const allStored = page =>
   page.evaluate(() =>
     Object.fromEntries(
       Object.entries(localStorage).map(([key, value]) => [

@@ -115,6 +115,16 @@ describeFullContent('on the real pack', () => {
     expect(await gospelAntiphon('2027-12-18', 'vespers')).toMatch(/^Oh Adonai/);
   });
 
+  test("every Sunday of Advent and Lent opens with its week's psalms", async () => {
+    const firstPsalms = ['PSA.140', 'PSA.118', 'PSA.112', 'PSA.121'];
+    for (const firstEve of ['2027-02-13', '2027-11-27']) {
+      for (const [week, psalm] of firstPsalms.entries()) {
+        const eve = await pray(addDays(firstEve, 7 * week), 'vespers');
+        expect(psalmsOf(eve)[0]).toBe(psalm);
+      }
+    }
+  });
+
   test('St James is prayed to for Spain only in Spain', async () => {
     expect(await collect('2028-07-25', 'lauds')).toContain('España');
     const elsewhere = await pray('2028-07-25', 'lauds', 'general');

@@ -26,5 +26,6 @@ export const CORRECTIONS: Correction[] = [
   ['responsorios', 9015, ' El Señor lo (la)$R', ' $El Señor la r', 'The choice of pronoun, for a woman'],
   ['lectura_breve_citas', 160, 'Dt 4', 'Dt 5', 'The commandment is in chapter 5'],
   ['lectura_breve_citas', 3364, '26-30a', '26-27', 'The text stops there, and no source has the rest'],
+  ['cantico_evangelico_antifonas', 1253, ' N.', ' Jerónimo', 'The only doctor whose record uses it'],
   ['cantico_evangelico_antifonas', 2412, /_Cuando llegue.*/, '', 'Of the apostles; a mend adds the right one'],
 ];

@@ -33,12 +33,15 @@ const ADVENT: Mend[] = [
       standIn: SEASON_LENDS,
     },
   ]),
-  {
+  ...[
+    ['advent_1_sunday_1v', 'andrew_apostle'],
+    ['advent_4_sunday_1v', 'advent_december_21'],
+  ].map(([id, from]): Mend => ({
     hours: ['vesperae'],
-    ids: ['advent_4_sunday_1v'],
-    why: 'Captured as 21 December',
-    from: 'advent_december_21',
-  },
+    ids: [id],
+    why: 'Captured under the day that fell on that Saturday',
+    from,
+  })),
   {
     hours: ['vesperae'],
     ids: ['advent_december_21'],

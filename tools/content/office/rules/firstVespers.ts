@@ -8,11 +8,7 @@ const SATURDAY = 6;
 
 /** The Saturday record that holds a Sunday's First Vespers. */
 function saturdayBefore({ season, week }: CalendarDay): string {
-  if (week === 1) {
-    return season === 'advent'
-      ? 'ordinary_time_34_saturday'
-      : 'saturday_after_ash_wednesday';
-  }
+  if (season === 'lent' && week === 1) return 'saturday_after_ash_wednesday';
   const prefix = ['easter', 'ordinary'].includes(season)
     ? `${season}_time`
     : season;

@@ -4,6 +4,10 @@ type Slip = [wrong: string, right: string];
 
 /** An accent dropped or added. */
 const ACCENTS: Slip[] = [
+  ['El tiene que', 'Él tiene que'],
+  ['Tu, Señor', 'Tú, Señor'],
+  ['«Este es el signo', '«Éste es el signo'],
+  ['quién es este?', 'quién es éste?'],
   ['prolongaran', 'prolongarán'],
   ['generaciones felicitaran', 'generaciones felicitarán'],
   ['se alegraran', 'se alegrarán'],
@@ -52,6 +56,9 @@ const ACCENTS: Slip[] = [
 
 /** A letter mistyped, dropped or doubled. */
 const MISTYPED: Slip[] = [
+  ['Ofrezcedle', 'Ofrecedle'],
+  ['fonte que mane', 'fonte que mana'],
+  ['le distes', 'le diste'],
   ['tienne', 'tienen'],
   ['dban', 'daban'],
   ['resicitará', 'resucitará'],
@@ -67,6 +74,11 @@ const MISTYPED: Slip[] = [
 
 /** A capital lost or strayed. */
 const CAPITALS: Slip[] = [
+  ['que tu hijo, Dios', 'que tu Hijo, Dios'],
+  ['«velad', '«Velad'],
+  ['David su Padre', 'David, su padre'],
+  ['Aleluya, Reina', 'Aleluya. Reina'],
+  ['amor! la muerte', 'amor! La muerte'],
   ['al Amparo', 'al amparo'],
   ['del señor', 'del Señor'],
   ['el señor Jesús', 'el Señor Jesús'],
@@ -88,6 +100,16 @@ const CAPITALS: Slip[] = [
 
 /** Punctuation that changes how the words are said. */
 const PUNCTUATION: Slip[] = [
+  ['Señor, tú, sabes', 'Señor, tú sabes'],
+  ['Escúchanos Señor y', 'Escúchanos, Señor, y'],
+  ['Yo dije, Señor', 'Yo dije: Señor'],
+  ['aprendió sufriendo,', 'aprendió, sufriendo,'],
+  ['María la madre', 'María, la madre'],
+  ['a Jesús «Hijo', 'a Jesús: «Hijo'],
+  ['y, se pensaba', 'y se pensaba'],
+  ['Los magos al ver', 'Los magos, al ver'],
+  ['acongojas alma', 'acongojas, alma'],
+  ['vino, con agua', 'vino con agua'],
   ['? ¿y el pan que', '? Y el pan que'],
   ['«Señor, ¿en dónde vives?', '«Señor, ¿en dónde vives?»'],
   ['dijo «Está', 'dijo: «Está'],

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -14,12 +14,8 @@ import { commonWords } from '../../constants/words/common';
 import { notesWords } from '../../constants/words/notes';
 import { useNoteEditing } from '../../hooks/records/useNoteEditing';
 import { themedStyles, usePalette } from '../../hooks/useTheme';
-import {
-  FRAME_MAX_FONT_SCALE,
-  size,
-  space,
-  textVariants,
-} from '../../theme/tokens';
+import { useSettings } from '../../stores/settingsStore';
+import { FRAME_MAX_FONT_SCALE, size, space } from '../../theme/tokens';
 import type { VerseId } from '../../types/bible';
 
 const words = notesWords.editor;
@@ -40,18 +36,23 @@ export function NoteEditor({
   const styles = useStyles();
   const { muted } = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const fontSize = useSettings(settings => settings.fontSize);
   const editing = useNoteEditing(verseId, onClose);
   const [isAsking, setIsAsking] = useState(false);
   const field = useRef<TextInput>(null);
-  const message = isAsking ? words.discardQuestion : editing.error;
+  const [isShown, setIsShown] = useState(false);
+  const isReady = editing.text !== undefined;
+  // Not autoFocus: until the modal is up, the one beneath it holds the focus.
+  useEffect(() => {
+    if (isShown && isReady) field.current?.focus();
+  }, [isShown, isReady]);
   return (
     <Modal
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={words.title(label)}
-      // Not autoFocus: until the modal is up, the one beneath it holds the focus.
-      onShow={() => requestAnimationFrame(() => field.current?.focus())}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView
@@ -64,31 +65,41 @@ export function NoteEditor({
           title={words.title(label)}
           subtitle={words.count(editing.characters)}
           onBack={onClose}
+          actions={
+            <View style={styles.save}>
+              <Button label={words.save} onPress={editing.save} />
+            </View>
+          }
         >
+          {editing.error && (
+            <UiText
+              role="alert"
+              variant="label"
+              tone="danger"
+              maxFontSizeMultiplier={FRAME_MAX_FONT_SCALE}
+              style={styles.error}
+            >
+              {editing.error}
+            </UiText>
+          )}
           <TextInput
             ref={field}
             multiline
             disableFullscreenUI
+            readOnly={!isReady}
             aria-label={words.field}
             placeholder={words.placeholder}
             placeholderTextColor={muted}
             value={editing.text ?? ''}
             onChangeText={editing.type}
-            style={styles.field}
+            style={[styles.field, { fontSize }]}
           />
-          <View style={[styles.foot, { paddingBottom: bottom + space.sm }]}>
-            {message && (
-              <UiText
-                role="alert"
-                variant="label"
-                tone="danger"
-                maxFontSizeMultiplier={FRAME_MAX_FONT_SCALE}
-              >
-                {message}
-              </UiText>
-            )}
+          <View style={[styles.foot, { paddingBottom: bottom + space.xs }]}>
             {isAsking ? (
-              <View style={styles.buttons}>
+              <>
+                <UiText role="alert" variant="label" style={styles.question}>
+                  {words.discardQuestion}
+                </UiText>
                 <Button
                   kind="danger"
                   label={words.discard}
@@ -99,18 +110,13 @@ export function NoteEditor({
                   label={words.goOn}
                   onPress={() => setIsAsking(false)}
                 />
-              </View>
+              </>
             ) : (
-              <View style={styles.buttons}>
-                <Button
-                  kind="quiet"
-                  label={commonWords.cancel}
-                  onPress={
-                    editing.hasChanges ? () => setIsAsking(true) : onClose
-                  }
-                />
-                <Button label={words.save} onPress={editing.save} />
-              </View>
+              <Button
+                kind="quiet"
+                label={commonWords.cancel}
+                onPress={editing.hasChanges ? () => setIsAsking(true) : onClose}
+              />
             )}
           </View>
         </Screen>
@@ -123,7 +129,6 @@ const useStyles = themedStyles(palette =>
   StyleSheet.create({
     editor: { flex: 1, backgroundColor: palette.ground },
     field: {
-      ...textVariants.body,
       flex: 1,
       minHeight: size.target,
       padding: space.lg,
@@ -132,18 +137,17 @@ const useStyles = themedStyles(palette =>
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
+    save: { paddingRight: space.sm },
+    error: { paddingHorizontal: space.lg, paddingTop: space.md },
     foot: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
       gap: space.sm,
-      paddingHorizontal: space.lg,
-      paddingTop: space.sm,
+      paddingHorizontal: space.sm,
+      paddingTop: space.xs,
       borderTopWidth: 1,
       borderColor: palette.border,
     },
-    buttons: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      justifyContent: 'flex-end',
-      gap: space.sm,
-    },
+    question: { width: '100%', padding: space.xs },
   }),
 );

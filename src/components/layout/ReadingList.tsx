@@ -1,6 +1,7 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import {
   useCallback,
+  useEffect,
   useImperativeHandle,
   useLayoutEffect,
   useState,
@@ -39,6 +40,7 @@ interface ReadingListProps<Item> {
 
 /** Points drawn beyond the screen, so that a fling meets no blank. */
 const DRAW_DISTANCE = 600;
+const FIRST_PAINT_MS = 300;
 
 const keyOf = (_item: unknown, index: number): string => String(index);
 
@@ -88,6 +90,12 @@ function Rows<Item>({
   const [firstDrawn, setFirstDrawn] = useState(
     Math.min(keeper.place.index, items.length - 1),
   );
+  // A list that opens at its start shows one screenful before it draws any more.
+  const [drawsAhead, setDrawsAhead] = useState(firstDrawn > 0);
+  useEffect(() => {
+    const timer = setTimeout(() => setDrawsAhead(true), FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const renderRow: ListRenderItem<Item> = useCallback(
     ({ item, index }) => renderItem(item, index),
     [renderItem],
@@ -103,7 +111,7 @@ function Rows<Item>({
       keyExtractor={keyOf}
       getItemType={itemType}
       initialScrollIndex={firstDrawn > 0 ? firstDrawn : undefined}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={drawsAhead ? DRAW_DISTANCE : 0}
       contentContainerStyle={useListPadding()}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -111,6 +119,7 @@ function Rows<Item>({
         setFirstDrawn(0);
         keeper.onLayout();
       }}
+      onContentSizeChange={keeper.onLayout}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onScrollBeginDrag={() => {
@@ -119,9 +128,12 @@ function Rows<Item>({
       }}
       onTouchMove={keeper.release}
       {...{ onWheel: keeper.release }}
-      onScroll={({ nativeEvent }) => {
+      onScroll={({
+        nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+      }) => {
+        const end = contentSize.height - layoutMeasurement.height;
         const before = keeper.place.index;
-        if (!keeper.onScroll(nativeEvent.contentOffset.y)) return;
+        if (!keeper.onScroll(contentOffset.y, end)) return;
         onMove?.(keeper.place);
         if (keeper.place.index !== before) onPlaceChange?.(keeper.place.index);
       }}

@@ -47,12 +47,19 @@ export class PlaceKeeper {
     else if (this.holding) this.follow();
   };
 
-  /** True when the reader has moved to another place. */
-  onScroll(offset: number): boolean {
+  /** True when the reader has moved to another place. `end` is the greatest offset. */
+  onScroll(offset: number, end: number): boolean {
     const hasMoved = Math.abs(offset - this.offset) >= 1;
     if (hasMoved) this.offset = offset;
     this.onLayout();
     if (this.holding || !hasMoved || !this.list) return false;
+    // On a busy device the echo of our own scroll can arrive after the hold.
+    if (
+      this.target !== undefined &&
+      Math.abs(offset - Math.min(this.target, end)) <= 1
+    )
+      return false;
+    this.target = undefined;
     this.place = placeAt(this.list, offset, this.place.index);
     return true;
   }

@@ -1,17 +1,18 @@
 import { useState } from 'react';
 import { notesWords } from '../../constants/words/notes';
 import { checkNote } from '../../domain/noteBody';
-import { setDraft, storeDraft } from '../../stores/draftsStore';
+import { chapterIdOf } from '../../domain/verseId';
+import { setDraft, storeDraft, useDrafts } from '../../stores/draftsStore';
 import { putRecord } from '../../stores/recordsStore';
 import type { VerseId } from '../../types/bible';
 import { useDeferredSave } from '../useDeferredSave';
 import { useDraft } from './useDraft';
-import { useVerseRecords } from './useRecords';
+import { useRecordsLoad, useVerseRecords } from './useRecords';
 
 const words = notesWords.editor;
 
 interface NoteEditing {
-  /** Undefined until the draft has been read. */
+  /** Undefined until the note and its draft have been read, so that neither is replaced unseen. */
   text: string | undefined;
   characters: number;
   hasChanges: boolean;
@@ -30,7 +31,10 @@ export function useNoteEditing(
   const draft = useDraft(verseId);
   const { defer, flush } = useDeferredSave();
   const [refusal, setRefusal] = useState<string>();
-  const text = draft === null ? saved : draft;
+  const { load } = useRecordsLoad(chapterIdOf(verseId));
+  const text =
+    !load.isSuccess || draft === undefined ? undefined : (draft ?? saved);
+  const failure = load.isError ? notesWords.readFailed : refusal;
   const { body, characters, fault } = checkNote(text ?? '');
 
   function keep(next: string | null): void {
@@ -52,7 +56,7 @@ export function useNoteEditing(
     text,
     characters,
     hasChanges: typeof draft === 'string',
-    error: fault === 'tooLong' ? words.tooLong(characters) : refusal,
+    error: fault === 'tooLong' ? words.tooLong(characters) : failure,
     type(next) {
       setRefusal(undefined);
       keep(next === saved ? null : next);
@@ -60,8 +64,12 @@ export function useNoteEditing(
     async save() {
       if (fault === 'empty') setRefusal(words.empty);
       if (fault) return;
-      await putRecord(verseId, { kind: 'note', body }).then(finish, () =>
-        setRefusal(words.saveFailed),
+      await putRecord(verseId, { kind: 'note', body }).then(
+        () => {
+          // What was typed during a slow write stays on screen, as a draft.
+          if (useDrafts.getState()[verseId] === draft) finish();
+        },
+        () => setRefusal(words.saveFailed),
       );
     },
     discard: finish,

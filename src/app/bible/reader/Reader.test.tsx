@@ -64,7 +64,7 @@ test.each([
 test('a chain of 25 parallels holds 20 visits behind the present one', async () => {
   await openSheet('GEN.1.1');
   for (let step = 0; step < 25; step++) {
-    await press(step % 2 ? /^Gn 1,1\D/ : /^Jn 1,1\D/);
+    await press(step % 2 ? /^Gn 1,1$/ : /^Jn 1,1$/);
     fireEvent.press(await verse(step % 2 ? 'GEN.1.1' : 'JHN.1.1'));
   }
   expect(Object.keys(useBackStack.getState())).toHaveLength(21);

@@ -30,6 +30,11 @@
     </style>
   </head>
   <body>
+    <script>
+      // A theme chosen in Ajustes must hold before the app has loaded, or a dark start flashes white.
+      if (/"theme":"dark"/.test(localStorage.getItem('user/settings')))
+        document.body.style.background = '#10141c';
+    </script>
     <noscript>Esta aplicación necesita JavaScript.</noscript>
     <div id="root"></div>
   </body>

@@ -6,7 +6,14 @@ export type Choices = Record<number, number | undefined>;
 /** A page is a flat list of these, so that it can be virtualized and a place can be one paragraph. */
 export type PrayerRow =
   | { type: 'head'; sectionIndex: number }
-  | { type: 'block'; sectionIndex: number; block: Block };
+  | { type: 'block'; sectionIndex: number; block: Block; runsOn: boolean };
+
+/** An intercession's two halves, or a verse and its response, are set close together. */
+function runsOn({ kind }: Block, next: Block | undefined): boolean {
+  return (
+    kind === 'versicle' || kind === 'petition' || next?.kind === 'petition'
+  );
+}
 
 export function prayerRows(
   sections: readonly PrayerSection[],
@@ -17,7 +24,12 @@ export function prayerRows(
       section.alternatives?.[(choices[sectionIndex] ?? 0) - 1] ?? section;
     return [
       { type: 'head', sectionIndex },
-      ...blocks.map(block => ({ type: 'block' as const, sectionIndex, block })),
+      ...blocks.map((block, index) => ({
+        type: 'block' as const,
+        sectionIndex,
+        block,
+        runsOn: runsOn(block, blocks[index + 1]),
+      })),
     ];
   });
 }

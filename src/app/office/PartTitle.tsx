@@ -10,7 +10,7 @@ export function PartTitle({
   sections,
   index,
 }: {
-  sections: readonly (OfficeSection & { part?: string })[];
+  sections: readonly OfficeSection[];
   index: number;
 }): ReactNode {
   const styles = useStyles();

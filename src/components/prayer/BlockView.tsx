@@ -29,7 +29,7 @@ export const BlockView = memo(function BlockView({
 }): ReactElement {
   if (block.kind === 'stanza') {
     return (
-      <View style={styles.block}>
+      <View>
         {block.lines.map((line, index) => (
           <HangingLine key={index} text={line} />
         ))}
@@ -38,7 +38,7 @@ export const BlockView = memo(function BlockView({
   }
   if (block.kind === 'antiphon') {
     return (
-      <BookText style={styles.block}>
+      <BookText>
         <BookText tone="rubric">{block.label} </BookText>
         <Spans text={block.text} />
       </BookText>
@@ -47,18 +47,13 @@ export const BlockView = memo(function BlockView({
   const sign = SIGNS[block.kind];
   if (!sign) {
     return (
-      <BookText {...LOOKS[block.kind]} style={styles.block}>
+      <BookText {...LOOKS[block.kind]}>
         <Spans text={block.text} />
       </BookText>
     );
   }
   return (
-    <View
-      style={[
-        styles.signed,
-        block.kind === 'response' ? styles.block : styles.answered,
-      ]}
-    >
+    <View style={styles.signed}>
       <BookText tone="rubric">{sign}</BookText>
       <BookText style={styles.said}>
         <Spans text={block.text} />
@@ -68,8 +63,6 @@ export const BlockView = memo(function BlockView({
 });
 
 const styles = StyleSheet.create({
-  block: { paddingBottom: space.md },
-  answered: { paddingBottom: space.xs },
   signed: { flexDirection: 'row', gap: space.sm },
   said: { flex: 1 },
 });

@@ -4,9 +4,10 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { PrayerRows } from '../../hooks/usePrayerRows';
 import type { PrayerRow } from '../../domain/prayerRows';
+import { space } from '../../theme/tokens';
 import { ReadingList } from '../layout/ReadingList';
 import { BlockView } from './BlockView';
 import { SectionHead } from './SectionHead';
@@ -38,7 +39,9 @@ export function PrayerText({
     (row: PrayerRow, index: number) => (
       <View testID={`prayer-row-${index}`}>
         {row.type === 'block' ? (
-          <BlockView block={row.block} />
+          <View style={row.runsOn ? styles.close : styles.apart}>
+            <BlockView block={row.block} />
+          </View>
         ) : (
           <>
             {above(row.sectionIndex)}
@@ -64,3 +67,8 @@ export function PrayerText({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  close: { paddingBottom: space.xs },
+  apart: { paddingBottom: space.lg },
+});

@@ -51,7 +51,7 @@ export function SectionHead({
 }
 
 const styles = StyleSheet.create({
-  head: { paddingTop: space.lg, paddingBottom: space.xs },
+  head: { paddingTop: space.md, paddingBottom: space.xs },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

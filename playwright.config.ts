@@ -15,6 +15,7 @@ export default defineConfig({
     baseURL,
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    actionTimeout: 30_000,
     locale: 'es-ES',
     timezoneId: 'Europe/Madrid',
     launchOptions: chromiumLaunchOptions(),

@@ -5,9 +5,9 @@ import {
   jumpToSection,
   readToTheEnd,
   rowsInView,
-  scrollBy,
   topRow,
 } from './support/prayerPage';
+import { scrollBy } from './support/reader';
 import { button, expect, heading, open, shownText, test } from './support/test';
 
 const HYBRID = /Oficio de lectura \+ Laudes/;

@@ -1,6 +1,7 @@
+import { scrollBy, shown } from './reader';
 import { button, expect } from './test';
 
-const list = page => page.getByTestId('reading-list').filter({ visible: true });
+const list = page => shown(page, 'reading-list');
 
 /** The rows on screen, from the top, as [index, text]. */
 export function rowsInView(page) {
@@ -17,19 +18,6 @@ export function rowsInView(page) {
 }
 
 export const topRow = async page => (await rowsInView(page))[0]?.[1];
-
-export async function scrollBy(page, points) {
-  await list(page).hover();
-  await page.mouse.wheel(0, points);
-  // Until it has stood still for a few frames.
-  await list(page).evaluate(async element => {
-    for (let still = 0, last = -1; still < 6; last = element.scrollTop) {
-      const before = element.scrollTop;
-      await new Promise(requestAnimationFrame);
-      still = element.scrollTop === before && before === last ? still + 1 : 0;
-    }
-  });
-}
 
 /** Scrolls to the end, a screen at a time, and gives every row's text by index. */
 export async function readToTheEnd(page) {

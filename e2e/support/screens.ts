@@ -68,17 +68,15 @@ export async function walkScreens(page, visit) {
   await button(page, /^Génesis 1$/).click();
   await see('reader', page.getByTestId('verse-GEN.1.1'));
   await page.getByTestId('verse-GEN.1.1').click();
-  await button(page, 'Resaltar en amarillo')
-    .or(page.getByRole('radio', { name: 'Resaltar en amarillo' }))
-    .click();
+  await page.getByRole('checkbox', { name: 'Resaltar en amarillo' }).click();
   await see('verse sheet', page.getByTestId('parallel'));
   await button(page, /^Nota$/).click();
   await page
     .getByRole('textbox', { name: 'Texto de la nota' })
     .fill('Para la homilía');
-  await see('note editor', button(page, 'Guardar'));
-  await button(page, 'Guardar').click();
-  await expect(button(page, 'Guardar')).toHaveCount(0);
+  await see('note editor', button(page, /^Guardar$/));
+  await button(page, /^Guardar$/).click();
+  await expect(button(page, /^Guardar$/)).toHaveCount(0);
   await page.goto('/notas');
   await see('notes', page.getByTestId('record-note-GEN.1.1'));
 }

@@ -4,23 +4,28 @@ import type { ReactElement } from 'react';
 import { Card } from '../../components/ui/Card';
 import { todayWords as words } from '../../constants/words/today';
 import { passageLabel } from '../../domain/passage';
-import { useContent } from '../../hooks/useContent';
+import { chapterIdOf } from '../../domain/verseId';
+import { useBooks } from '../../hooks/bible/useBibleContent';
 import { links } from '../../navigation/links';
 import { useSettings } from '../../stores/settingsStore';
 
-const BEGINNING = 'GEN.1';
+const BEGINNING = 'GEN.1.1';
 
 export function GoOnReadingCard(): ReactElement {
   const lastRead = useSettings(settings => settings.lastReadVerseId);
-  const books = useContent(['books'], content => content.getBooks()).data;
-  const passage = lastRead ?? BEGINNING;
+  const books = useBooks().data;
+  const verseId = lastRead ?? BEGINNING;
   return (
     <Card
       glyph={BookOpen}
       title={lastRead ? words.goOnReading : words.startReading}
-      detail={books ? passageLabel(passage, books) : ' '}
+      // A blank line holds the card's height until the books are read.
+      detail={books ? passageLabel(verseId, books) : ' '}
+      // The chapter's address resumes at the last verse read, without marking it.
       onPress={() =>
-        router.navigate(links.reader(passage), { withAnchor: true })
+        router.navigate(links.reader(chapterIdOf(verseId)), {
+          withAnchor: true,
+        })
       }
     />
   );

@@ -1,11 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { commonWords } from '../../constants/words/common';
-import { usePalette } from '../../hooks/useTheme';
-import { space } from '../../theme/tokens';
 import { Notice } from './Notice';
+import { Spinner } from './Spinner';
 
 interface LoadedProps<Data> {
   query: UseQueryResult<Data>;
@@ -17,17 +15,8 @@ export function Loaded<Data>({
   query,
   children,
 }: LoadedProps<Data>): ReactNode {
-  const { accent } = usePalette();
   if (query.isSuccess) return children(query.data);
-  if (query.isPending) {
-    return (
-      <ActivityIndicator
-        aria-label={commonWords.loading}
-        color={accent}
-        style={styles.waiting}
-      />
-    );
-  }
+  if (query.isPending) return <Spinner />;
   return (
     <Notice
       glyph={TriangleAlert}
@@ -37,7 +26,3 @@ export function Loaded<Data>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  waiting: { flexGrow: 1, padding: space.xxl },
-});

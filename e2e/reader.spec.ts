@@ -10,6 +10,7 @@ import {
   scrollBy,
   sheet,
   shown,
+  stored,
   swipe,
   title,
   topVerse,
@@ -59,7 +60,11 @@ for (const [way, goBack] of Object.entries(WAYS_BACK)) {
       await expect(shownText(page, 'Desde Lc 1,68')).toBeVisible();
       await goBack(page);
       await expect(verse(page, 'LUK.1.68')).toBeInViewport();
-      await expect.poll(() => topVerse(page)).toEqual(place);
+      await expectAtTop(page, place.id);
+      // To the point: FlashList ignores differences of one.
+      await expect
+        .poll(async () => Math.abs((await topVerse(page)).y - place.y))
+        .toBeLessThanOrEqual(1);
       await expectLastRead(page, place.id);
     });
   }
@@ -168,6 +173,48 @@ test("a parallel to a chapter's last verse is in view, marked and saved as last 
   await button(page, 'Aumentar').click();
   await page.getByRole('tab', { name: 'Hoy' }).click();
   await expect(button(page, 'Seguir leyendo')).toContainText('Is 52,15');
+});
+
+test('a chapter opened at any verse has it at the top, and no rows that overlap', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 844 });
+  await page.goto('/pasaje/GEN.1');
+  await button(page, 'Tamaño de letra').click();
+  for (let step = 0; step < 5; step++) await button(page, 'Aumentar').click();
+  await expect
+    .poll(async () => (await stored(page, 'settings')).fontSize)
+    .toBe(28);
+  for (const id of ['JHN.3.15', 'LUK.1.60', 'EST.8.9', 'PSA.118.170']) {
+    await page.goto(`/pasaje/${id}`);
+    await expectAtTop(page, id);
+    const overlaps = await page.getByTestId(/^verse-/).evaluateAll(rows =>
+      rows
+        .map(row => row.parentElement.getBoundingClientRect())
+        .filter(box => box.bottom > 0 && box.top < innerHeight)
+        .sort((a, b) => a.top - b.top)
+        .filter(
+          (box, index, boxes) =>
+            index && Math.abs(box.top - boxes[index - 1].bottom) > 2,
+        ),
+    );
+    expect(overlaps).toEqual([]);
+  }
+});
+
+test('the sheet closes by a drag on its title, and by a tap above it', async ({
+  page,
+}) => {
+  await page.goto('/biblia/leer/GEN.1');
+  await openSheet(page, 'GEN.1.1');
+  await title(page, 'Gn 1,1').hover();
+  await page.mouse.down();
+  await page.mouse.move(150, 800, { steps: 10 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await openSheet(page, 'GEN.1.2');
+  await page.touchscreen.tap(200, 100);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a range stays marked across chapters', async ({ page }) => {

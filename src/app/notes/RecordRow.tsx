@@ -17,6 +17,7 @@ import { removeRecord } from '../../stores/recordsStore';
 import { showToast } from '../../stores/toastStore';
 import { corner, size, space } from '../../theme/tokens';
 import type { UserRecord } from '../../types/records';
+import { NoteText } from './NoteText';
 import { RecordButtons } from './RecordButtons';
 import { recordGlyphs } from './recordGlyphs';
 
@@ -69,7 +70,7 @@ export const RecordRow = memo(function RecordRow({
           {verse}
         </BookText>
         {kind === 'note' && (
-          <UiText numberOfLines={NOTE_LINES}>{record.body}</UiText>
+          <NoteText numberOfLines={NOTE_LINES}>{record.body}</NoteText>
         )}
       </Touchable>
       <View style={styles.foot}>

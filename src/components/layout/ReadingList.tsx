@@ -116,6 +116,7 @@ function Rows<Item>({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       onCommitLayoutEffect={() => {
+        if (firstDrawn > 0) keeper.restack();
         setFirstDrawn(0);
         keeper.onLayout();
       }}

@@ -64,6 +64,18 @@ export class PlaceKeeper {
     return true;
   }
 
+  /**
+   * Opening at a row, FlashList 2.0.2 moves the rows up to it and leaves the
+   * later ones where they were, which overlaps them. This lays them end to end.
+   */
+  restack(): void {
+    let y = 0;
+    for (let index = 0, row; (row = this.list?.getLayout(index)); index++) {
+      row.y = y;
+      y += row.height;
+    }
+  }
+
   private hasNewWidth(): boolean {
     if (!this.list?.getLayout(0)) return false;
     const before = this.width;

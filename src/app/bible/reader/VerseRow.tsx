@@ -92,6 +92,8 @@ export const VerseRow = memo(function VerseRow({
           {verse.verse}
         </BookText>
         <View
+          // The label already says the whole verse.
+          importantForAccessibility="no-hide-descendants"
           style={[
             styles.text,
             records.highlight && {

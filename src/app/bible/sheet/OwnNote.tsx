@@ -6,6 +6,7 @@ import { notesWords } from '../../../constants/words/notes';
 import { useDraft } from '../../../hooks/records/useDraft';
 import type { VerseId } from '../../../types/bible';
 import type { Note } from '../../../types/records';
+import { NoteText } from '../../notes/NoteText';
 import { RecordButtons } from '../../notes/RecordButtons';
 
 interface OwnNoteProps {
@@ -45,7 +46,7 @@ export function OwnNote({
               onRemove={onRemove}
             />
           </View>
-          <UiText selectable>{note.body}</UiText>
+          <NoteText selectable>{note.body}</NoteText>
         </View>
       )}
       {!!draft && (

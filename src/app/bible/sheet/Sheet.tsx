@@ -113,6 +113,8 @@ const useStyles = themedStyles(palette =>
     scrim: { flex: 1, backgroundColor: palette.scrim },
     above: { zIndex: 1 },
     sheet: {
+      borderTopWidth: 1,
+      borderColor: palette.border,
       borderTopLeftRadius: corner.lg,
       borderTopRightRadius: corner.lg,
       backgroundColor: palette.ground,

@@ -5,11 +5,12 @@ import type { FootnoteShard } from '../../../src/services/content/bibleShards';
 import type { PassageId, Verse, VerseId } from '../../../src/types/bible';
 import type { BiblePart, Sources } from '../types';
 import { liturgicalPassages } from './citeLiturgy';
-import { correct, CORRECTION_COUNT } from './corrections';
+import { correct, readCorrections } from './corrections';
 import { describeBooks } from './describeBooks';
 import { richTextOf } from './inlineText';
 import { layOut } from './layOut';
 import { linkFootnote } from './linkFootnote';
+import { moveHeadings } from './moveHeadings';
 import { packBible } from './packBible';
 import { createPassagePicker } from './pickByWords';
 import { sampleChapters } from './sampleChapters';
@@ -71,10 +72,13 @@ function assemble(source: SourceChapter[]): BiblePart {
 }
 
 export function compileBible(sources: Sources): BiblePart {
-  const part = assemble(correct(readSwordModule(sources)));
+  const corrections = readCorrections();
+  const part = assemble(
+    moveHeadings(correct(readSwordModule(sources), corrections)),
+  );
   return {
     ...part,
-    report: [...part.report, `${CORRECTION_COUNT} corrections`],
+    report: [...part.report, `${corrections.length} corrections`],
   };
 }
 

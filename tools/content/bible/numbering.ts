@@ -1,7 +1,7 @@
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chapterIdOf } from '../../../src/domain/verseId';
 import type { VerseId } from '../../../src/types/bible';
+import { readTable } from '../readTable';
 
 /** `greek` covers the deuterocanonical books; `kjv` and `hebrew` the others. */
 export type Numbering = 'kjv' | 'hebrew' | 'greek';
@@ -11,8 +11,7 @@ export type Counterpart = Record<'main' | 'first' | 'last', VerseId>;
 
 const tables = new Map<Numbering, Map<VerseId, Counterpart>>();
 
-function readRow(row: string): [VerseId, Counterpart] {
-  const [theirs, main, span] = row.split('\t');
+function readRow([theirs, main, span]: string[]): [VerseId, Counterpart] {
   const [first, last] = span
     ? span.split('-').map(verse => `${chapterIdOf(main)}.${verse}`)
     : [main, main];
@@ -23,8 +22,10 @@ function readRow(row: string): [VerseId, Counterpart] {
 export function differencesOf(numbering: Numbering): Map<VerseId, Counterpart> {
   let table = tables.get(numbering);
   if (!table) {
-    const file = join(__dirname, 'tables', `${numbering}-to-platense.tsv`);
-    const rows = readFileSync(file, 'utf8').trim().split(/\r?\n/).slice(1);
+    const rows = readTable(
+      join(__dirname, 'tables'),
+      `${numbering}-to-platense.tsv`,
+    );
     table = new Map(rows.map(readRow));
     tables.set(numbering, table);
   }

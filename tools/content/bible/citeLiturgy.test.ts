@@ -35,6 +35,7 @@ describeFullContent('the real Bible', () => {
 
   test.each([
     ['Jr 3l, 31-34', 'JER.31.31-34'],
+    ['Os 2, 25', 'HOS.2.23-24'],
     ['Jn lO, 11-18', 'JHN.10.11-18'],
     ['Sal 109, lbcde. 2.3 (R.: 4bc)', 'PSA.109.1-3'],
     ['Ssl 45(46), 2-3. 5-6 (R.: 5)', 'PSA.45.2-3,PSA.45.5-6'],

@@ -3,19 +3,12 @@ import { moveHeadings } from './moveHeadings';
 
 const HEADING = '<title type="x-s">Título</title>';
 const NOTE = '<note placement="foot">Nota.</note>';
-const move = (...chapters) =>
-  moveHeadings(
-    chapters.map((slots, index) => ({
-      bookId: 'GEN',
-      number: index + 1,
-      slots,
-    })),
-  ).map(chapter => chapter.slots);
+const move = slots => moveHeadings({ bookId: 'GEN', number: 1, slots }).slots;
 
-test('a closing heading passes to the next chapter, and one in mid-verse stays', () => {
-  expect(move([`Uno.${HEADING}Dos.${HEADING}${NOTE}`], ['Tres.'])).toEqual([
-    [`Uno.${HEADING}Dos.`],
-    [`${HEADING}${NOTE}Tres.`],
+test('a closing heading passes to the next verse, and one in mid-verse stays', () => {
+  expect(move([`Uno.${HEADING}Dos.${HEADING}${NOTE}`, 'Tres.'])).toEqual([
+    `Uno.${HEADING}Dos.`,
+    `${HEADING}${NOTE}Tres.`,
   ]);
 });
 
@@ -25,9 +18,8 @@ test('nothing is lost or reordered, and no scripture changes verse', () => {
     .map(parts => parts.join(''));
   const counts = slots => slots.map(text => text.split('Verso.').length);
   fc.assert(
-    fc.property(fc.array(slot), some => {
-      const slots = [...some, 'Verso.'];
-      const [moved] = move(slots);
+    fc.property(fc.array(slot), slots => {
+      const moved = move(slots);
       expect(moved.join('')).toBe(slots.join(''));
       expect(counts(moved)).toEqual(counts(slots));
     }),

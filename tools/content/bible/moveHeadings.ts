@@ -12,15 +12,13 @@ function splitClosingHeadings(slot: string): [verse: string, rest: string] {
     : [slot, ''];
 }
 
-/** A heading that ends a verse opens the next, with any footnote after it. */
-export function moveHeadings(chapters: SourceChapter[]): SourceChapter[] {
-  let carried = '';
-  return chapters.map(chapter => ({
-    ...chapter,
-    slots: chapter.slots.map(slot => {
-      const [verse, rest] = splitClosingHeadings(carried + slot);
-      carried = rest;
-      return verse;
-    }),
-  }));
+/** A heading that ends a verse opens the chapter's next, with any footnote after it. */
+export function moveHeadings(chapter: SourceChapter): SourceChapter {
+  const slots = [...chapter.slots];
+  for (let at = 0; at < slots.length - 1; at++) {
+    const [verse, rest] = splitClosingHeadings(slots[at]);
+    slots[at] = verse;
+    slots[at + 1] = rest + slots[at + 1];
+  }
+  return { ...chapter, slots };
 }

@@ -6,7 +6,7 @@ import { CORRECTIONS } from './correctionRows';
 import { hourTexts, type Library } from './hourTexts';
 import { createLongReadings } from './longReadings';
 import { createProofreader } from './longReadings/proofreader';
-import { memoised } from './memoised';
+import { memoised } from '../memoised';
 import { packOffice } from './packOffice';
 import { planDays } from './planDays';
 import { officeRecords } from './records';

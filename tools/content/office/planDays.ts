@@ -5,7 +5,7 @@ import { partsIn, type Texts } from './book/texts';
 import { checkHour } from './checkHour';
 import type { Dated } from './hourTexts';
 import { layOutHour, type Workshop } from './layOutHour';
-import { memoised } from './memoised';
+import { memoised } from '../memoised';
 import {
   datedRecordId,
   LENDER_OF,

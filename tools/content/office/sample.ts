@@ -9,7 +9,7 @@ import type { OfficePart, SampleInputs } from '../types';
 import { alleluiaUse } from './alleluia';
 import type { Texts } from './book/texts';
 import { layOutHour, type Workshop } from './layOutHour';
-import { memoised } from './memoised';
+import { memoised } from '../memoised';
 import { packOffice } from './packOffice';
 import { hasTeDeum } from './rules/celebration';
 import { createSections } from './sections/sections';

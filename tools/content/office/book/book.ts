@@ -1,7 +1,7 @@
 import type { CalendarId } from '../../../../src/types/calendar';
 import type { Sources } from '../../types';
 import { readOldTexts } from '../longReadings/oldTexts';
-import { memoised } from '../memoised';
+import { memoised } from '../../memoised';
 import { readPage } from '../pages/readPage';
 import { officeRecords, type RecordHour } from '../records';
 import { applyMend } from './applyMend';

@@ -5,7 +5,7 @@ import { closed, inSeason, type AlleluiaUse } from '../alleluia';
 import type { PsalmCatalog } from '../book/psalmCatalog';
 import type { Intercessions } from '../book/texts';
 import { choicesOf, wordsOf } from '../markup';
-import { memoised } from '../memoised';
+import { memoised } from '../../memoised';
 import { concluded } from '../rules/collect';
 import { hymnSection } from './hymn';
 import { marianSection, openingSection } from './ordinary';

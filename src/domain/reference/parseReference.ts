@@ -18,7 +18,7 @@ const NAME_AND_LOCATOR =
   /^((?:cfr?\b\W*)?(?:\d[^a-z\d]*)?[a-z]\D*?(?:\b[1-3]\s*[a-z]{2}\D*?)??)(\d.*)$/;
 /** A second book after a semicolon: a passage holds one, so the first is taken. */
 const NEXT_BOOK =
-  /[;.]\s*(?:cfr?\b\W*)?(?:[1-3]\s*)?(?!et\b|ss\b|cf|[a-h]+\b(?!\s*\d+\s*,))[a-z]+\.?\s*\d.*$/;
+  /[;.]\s*(?:cfr?\b\W*)?(?:[1-3]\s*)?(?!y\b|et\b|ss\b|cf|[a-h]+\b(?!\s*\d+\s*,))[a-z]+\.?\s*\d.*$/;
 const BOTH_PSALM_NUMBERS = /^(\d+)\s*[ab]?\s*[([]\s*(\d+)[^)\]]*[)\]]/;
 const PSALM_HALF = /^(9|113)\s*([ab])\b/;
 

@@ -45,6 +45,8 @@ describeFullContent('the real Bible', () => {
     ['Sal 115 (116), 12-13', 'PSA.115.3-4'],
     ['Sal 41, 3; 42, 3. 4', 'PSA.41.3,PSA.42.3-4'],
     ['Salmo 9 B-I: Un título', 'PSA.9.22-39'],
+    ['Sal 86, 1-2. 3 y 5. 6-7', 'PSA.86.1-3,PSA.86.5-7'],
+    ['Sal 66, 2-3. 5. 6 y 8', 'PSA.66.2-3,PSA.66.5-7'],
     ['Sal 55, 14', 'PSA.55.13'],
     ['Salmo 18 B', 'PSA.18.8-15'],
     ['Hch 14, 14, 21b-27', 'ACT.14.21-27'],

@@ -1,4 +1,5 @@
-import { passageIdOf } from '../../../src/domain/passage';
+import { findBook } from '../../../src/domain/books';
+import { parsePassage, passageIdOf } from '../../../src/domain/passage';
 import type { CitedRange } from '../../../src/domain/reference/parseLocator';
 import {
   asHebrewPsalms,
@@ -10,9 +11,12 @@ import {
   resolveRanges,
 } from '../../../src/domain/reference/resolveRanges';
 import { addressOf } from '../../../src/domain/verseId';
-import type { Book, PassageId } from '../../../src/types/bible';
+import type { Book, PassageId, Verse } from '../../../src/types/bible';
+import type { Citation } from '../../../src/types/text';
+import { citationLabel, numbersLabel } from './citationLabel';
 import { toOurVerse, type Numbering } from './numbering';
-import { tidyCitation } from './tidyCitation';
+import { createPassagePicker } from './pickByWords';
+import { tidyCitation, withOurEsther } from './tidyCitation';
 
 const GREEK_BOOKS = ['TOB', 'JDT', 'WIS', 'SIR', 'BAR', '1MA', '2MA'];
 
@@ -68,7 +72,8 @@ export function liturgicalPassages(
   citation: string,
   books: Book[],
 ): PassageId[] {
-  const references = parseReference(tidyCitation(citation), books, {
+  const tidy = withOurEsther(tidyCitation(citation));
+  const references = parseReference(tidy, books, {
     listsVersesAfterSemicolon: true,
   });
   const passages = references.flatMap(reference =>
@@ -78,4 +83,50 @@ export function liturgicalPassages(
     }),
   );
   return [...new Set(passages)];
+}
+
+const NEXT_BOOK = /; *(?=(?:[Cc]fr?\.? ?)?(?:[1-4] ?)?\p{Lu})/u;
+const COMPARE = /\(?\bcfr?\b ?\.?\)?/i;
+/** A bracket that holds no psalm number, such as the response's verse. */
+const ASIDE = /\(\D.*$/;
+const NAME_AND_NUMBERS = /^(.*?\p{L}\D*?(?:[1-3] ?\p{Lu}\D*?)?)\.? ?(\d.*)$/u;
+
+export type LiturgyCiter = (printed: string, text?: string) => Citation;
+
+/**
+ * Cites as `CompiledBible.citeLiturgy` describes, with the label in the reader's
+ * style: "Is 60,1-6", "Cf. Ml 3,1; 1 Cro 29,12". Several books open the first.
+ */
+export function createLiturgyCiter(
+  books: Book[],
+  versesOf: (passage: PassageId) => Verse[],
+): LiturgyCiter {
+  const pickByWords = createPassagePicker(versesOf);
+
+  function citeBook(printed: string, text?: string): Citation {
+    const bare = printed.replace(ASIDE, '');
+    const isCompared = COMPARE.test(bare) || /\(cfr?\.?\)/i.test(printed);
+    const cited = tidyCitation(bare.replace(COMPARE, ''));
+    const passages = liturgicalPassages(cited, books);
+    const passage: PassageId | undefined =
+      text && passages.length > 1 ? pickByWords(passages, text) : passages[0];
+    const [, name, numbers] = NAME_AND_NUMBERS.exec(cited) ?? [];
+    let label = name ? `${name} ${numbersLabel(numbers)}` : cited;
+    if (passage) {
+      const [{ from }] = parsePassage(passage, books)!;
+      label = citationLabel(findBook(books, from.bookId)!, numbers, from);
+    }
+    return {
+      label: isCompared ? `Cf. ${label}` : label,
+      passage: passage ?? null,
+    };
+  }
+
+  return (printed, text) => {
+    const parts = printed.split(NEXT_BOOK).map(part => citeBook(part, text));
+    return {
+      label: parts.map(part => part.label).join('; '),
+      passage: parts[0].passage,
+    };
+  };
 }

@@ -37,14 +37,17 @@ const ESTHER_ADDITIONS: [cited: RegExp, ours: string][] = [
   [/^10, ?3[a-l]/, '10,4-11,1'],
 ];
 
-/** Reduces a citation as a liturgical book prints it to one that the parser reads. */
+/** Reduces a citation as a liturgical book prints it to a book and its numbers. */
 export function tidyCitation(citation: string): string {
-  const plain = citation.replace(/\s+/g, ' ').trim();
-  const locator = /\bEst(?:er)?\.? ?(\d.*)/.exec(plain)?.[1] ?? '';
-  const addition = ESTHER_ADDITIONS.find(([cited]) => cited.test(locator));
-  if (addition) return `Est ${addition[1]}`;
   return [...MISREADINGS, ...SURROUNDINGS].reduce(
     (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    plain,
+    citation.replace(/\s+/g, ' ').trim(),
   );
+}
+
+/** A lettered verse of Greek Esther as our verses; any other citation as it is. */
+export function withOurEsther(citation: string): string {
+  const locator = /\bEst(?:er)?\.? ?(\d.*)/.exec(citation)?.[1] ?? '';
+  const addition = ESTHER_ADDITIONS.find(([cited]) => cited.test(locator));
+  return addition ? `Est ${addition[1]}` : citation;
 }

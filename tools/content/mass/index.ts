@@ -1,13 +1,12 @@
-import type { Citation } from '../../../src/types/text';
+import { createLiturgyCiter } from '../bible/citeLiturgy';
+import { memoised } from '../memoised';
 import type {
   CalendarDay,
   CompileInputs,
   MassPart,
   SampleInputs,
 } from '../types';
-import { citationOf, type Cite } from './citation';
 import { readingsOfDay } from './lectionary/readingsOfDay';
-import { memoise } from './memoise';
 import { massOfDay } from './missal/massOfDay';
 import { packBook, type DayTexts } from './packBook';
 import { sampleMassOf, sampleReadingsOf } from './sample';
@@ -35,14 +34,12 @@ function packMass(
 export function compileMass({ sources, bible, days }: CompileInputs): MassPart {
   const book = openBook(sources);
   const unresolved = new Set<string>();
-  const citer = memoise((reference: string) =>
-    memoise((text: string): Citation => {
-      const citation = citationOf(bible, reference, text);
-      if (!citation.passage) unresolved.add(reference);
-      return citation;
-    }),
-  );
-  const cite: Cite = (reference, text) => citer(reference)(text);
+  const citeLiturgy = createLiturgyCiter(bible.books, bible.versesOf);
+  const cite = memoised((reference: string, text?: string) => {
+    const citation = citeLiturgy(reference, text);
+    if (!citation.passage) unresolved.add(reference);
+    return citation;
+  });
   const readingsOf = readingsOfDay(book, cite);
   const part = packMass(
     days,

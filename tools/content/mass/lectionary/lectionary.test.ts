@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { blocksText } from '../../../../src/domain/richText';
-import { tidyVerses } from '../citation';
 import { linesFrom } from '../source/fixtures';
 import { printedReadings } from './printedReadings';
 import { proseBlocks } from './prose';
@@ -41,26 +40,6 @@ describe('references', () => {
 
   it("leaves out the response's verse, but not the psalm's other number", () => {
     expect(chantReference('Sal 45(46), 2-3. (R.: 5)')).toBe('Sal 45(46), 2-3');
-  });
-
-  it.each([
-    ['8, 23b — 9, 3', '8,23b–9,3'],
-    ['3, 22-24.4, 1-6', '3,22-24; 4,1-6'],
-    ['24, 4-5ab. 6 et 7bc. 8 y 9.', '24,4-5ab.6.7bc.8.9'],
-  ])('prints %s the Spanish way', (printed, label) => {
-    expect(tidyVerses(printed)).toBe(label);
-  });
-
-  it('keeps every number of a reference', () => {
-    const separator = fc.constantFrom('-', '. ', ' y ', ' — ', '; ', ', ');
-    fc.assert(
-      fc.property(fc.array(fc.tuple(separator, fc.nat(150))), parts => {
-        const printed = `1${parts.flat().join('')}`;
-        expect(tidyVerses(printed).match(/\d+/g)).toEqual(
-          printed.match(/\d+/g),
-        );
-      }),
-    );
   });
 });
 

@@ -1,7 +1,7 @@
 import type { StoredReading } from '../../../../src/services/content/massContent';
 import type { Block, Citation } from '../../../../src/types/text';
 import type { CalendarDay } from '../../types';
-import type { Cite } from '../citation';
+import type { LiturgyCiter } from '../../bible/citeLiturgy';
 import { memoise } from '../memoise';
 import type { Book } from '../source/book';
 import { textOf } from '../source/line';
@@ -38,7 +38,7 @@ function alternativeLabel(other: Text, chosen: Text): string {
 /** Gives each day's readings, written out and cited. */
 export function readingsOfDay(
   book: Book,
-  cite: Cite,
+  cite: LiturgyCiter,
 ): (day: CalendarDay) => StoredReading[] {
   const choose = readingChooser(book);
   const writer = memoise((isLent: boolean) =>

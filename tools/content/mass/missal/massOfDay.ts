@@ -6,7 +6,7 @@ import type {
 } from '../../../../src/types/mass';
 import type { Block } from '../../../../src/types/text';
 import type { CalendarDay, Sources } from '../../types';
-import type { Cite } from '../citation';
+import type { LiturgyCiter } from '../../bible/citeLiturgy';
 import { isEastertide, keysOf } from '../dayKeys';
 import { openBook, type Book } from '../source/book';
 import { commonOf, saintNameOf, withSaintName } from './commons';
@@ -49,7 +49,7 @@ function textsOf(book: Book, day: CalendarDay, key: PartKey): PartText[] {
 
 export function massOfDay(
   book: Book,
-  cite: Cite,
+  cite: LiturgyCiter,
   day: CalendarDay,
 ): Omit<MissalDay, 'id'> {
   function part(key: PartKey): MassSection {

@@ -4,7 +4,7 @@ import type { PassageId } from '../../../../src/types/bible';
 import type { Block } from '../../../../src/types/text';
 import type { CompiledBible } from '../../types';
 import { withTheLord } from './divineName';
-import { paragraphsOf } from './prose';
+import { asSentence, paragraphsOf } from './prose';
 
 const CREDIT: Block = {
   kind: 'credit',
@@ -14,8 +14,13 @@ const CREDIT: Block = {
 /** Longer paragraphs are parted at the next full stop, to be read and resumed with ease. */
 const PARAGRAPH_LENGTH = 600;
 
-const capitalised = (text: string): string =>
-  text.replace(/\p{L}/u, letter => letter.toUpperCase());
+/** What to leave out of the verses where a reading takes only the other half. */
+const UNREAD_HALVES: Record<string, RegExp | undefined> = {
+  'WIS.2.1': /(?<=: [«“]).*/,
+  'WIS.8.21': /, diciendo.*/,
+  'WIS.11.21': /^.*; /,
+  'WIS.12.11': /^.*; /,
+};
 
 /** A passage of our Bible set as a reading: prose, without the editor's headings. */
 export function biblePassage(
@@ -29,17 +34,16 @@ export function biblePassage(
     const words = lines
       .filter(({ kind }) => kind === 'prose' || kind === 'poetry')
       .map(({ text }) => plainText(text))
-      .join(' ');
+      .join(' ')
+      .replace(UNREAD_HALVES[id] ?? '', '');
     const last = paragraphs.at(-1);
     const isBreak =
       last === undefined ||
       (/[.!?][”’»]?$/.test(last) &&
         (opensParagraph || last.length > PARAGRAPH_LENGTH));
-    if (isBreak) paragraphs.push(capitalised(words));
+    if (isBreak) paragraphs.push(asSentence(words));
     else paragraphs[paragraphs.length - 1] = `${last} ${words}`;
   }
-  const text = withTheLord(paragraphs.join('\n'))
-    .replace(/^[. ]+/, '')
-    .replace(/[,;:]$/, '.');
+  const text = withTheLord(paragraphs.join('\n')).replace(/[,;:]$/, '.');
   return [...paragraphsOf(text), CREDIT];
 }

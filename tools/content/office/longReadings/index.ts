@@ -1,4 +1,5 @@
 import type { OfficeSection } from '../../../../src/types/office';
+import { memoised } from '../../memoised';
 import type { CalendarDay, CompileInputs } from '../../types';
 import { alleluiaUse, type AlleluiaUse } from '../alleluia';
 import { readPage } from '../pages/readPage';
@@ -23,18 +24,6 @@ export interface LongReadings {
 }
 
 const READINGS: Reading[] = ['first', 'second'];
-
-function memoised<Args extends unknown[], Value>(
-  make: (...args: Args) => Value,
-  keyOf = (...args: Args): string => args.join(' '),
-): (...args: Args) => Value {
-  const made = new Map<string, Value>();
-  return (...args) => {
-    const key = keyOf(...args);
-    if (!made.has(key)) made.set(key, make(...args));
-    return made.get(key)!;
-  };
-}
 
 /** Builds and checks every day's readings at once, so that a fault fails the build. */
 export function createLongReadings({
@@ -81,9 +70,10 @@ export function createLongReadings({
     if (day.id === 'easter_sunday') return vigil;
     return READINGS.flatMap(reading => {
       const { recordId } = choose(day, reading);
-      // A saint who can fall in Easter time may have been recorded with its Aleluya.
+      // A saint or a weekday that shares a responsory with Easter time has its Aleluya.
       const isOutOfEaster =
-        day.season !== 'easter' && easterSaints.has(recordId);
+        day.season !== 'easter' &&
+        (easterSaints.has(recordId) || recordId.startsWith('ordinary_time_'));
       return pairOf(
         recordId,
         reading,

@@ -24,7 +24,11 @@ export function nestQuotes(text: string): string {
     const isLeading =
       (BEFORE_OPENING.test(before) || openedAt === at - 1) &&
       /\S/.test(text[at + 1] ?? '');
-    const opens = '«“‘'.includes(mark) || (!'»”’'.includes(mark) && isLeading);
+    // An opening mark typed just before a stop is meant to close.
+    const isBeforeStop = /^[.,;] /.test(text.slice(at + 1, at + 3));
+    const opens = '«“‘'.includes(mark)
+      ? !isBeforeStop
+      : !'»”’'.includes(mark) && isLeading;
     // A speech of several paragraphs repeats its mark at the head of each.
     const isRepeated =
       open.at(-1) === mark && !/:\s*$/.test(text.slice(at - 4, at));
@@ -51,14 +55,19 @@ const withDashes = (text: string): string =>
     .replace(/(?<=\p{L})- (dice [^-\n]+)-/gu, ' —$1—')
     .replace(/(?<=^|\s)[-–](?=[\p{L}¿¡«])/gu, '—');
 
-/** Spaces, stops and quotation marks as print has them. */
+/** Spaces, stops and quotation marks as print has them, and no accent on "aquel que". */
 export function typeset(text: string): string {
   return nestQuotes(withDashes(text.replaceAll('\u00ad', '').trim()))
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ (?=[,;:.!?»”’)])|(?<=[¡¿«“‘(]) /g, '')
     .replace(/(?<=\p{Ll}{2}[,;:.?!])(?=[\p{L}¿¡«])/gu, ' ')
-    .replace(/(?<!\.)\.\.(?!\.)/g, '.');
+    .replace(/(?<=[?!]|(?<!\.)\.)\.(?!\.)/g, '')
+    .replace(/(?<![\p{L}])([Aa])quél(?= (?:que|a quien|en que) )/gu, '$1quel');
 }
+
+/** With a capital, and without the stop that the line before it left behind. */
+export const asSentence = (text: string): string =>
+  text.replace(/^[. ]+/, '').replace(/\p{L}/u, letter => letter.toUpperCase());
 
 /** Ends a sentence that the source, or the cut of a passage, leaves open. */
 export const withFullStop = (text: string): string =>
@@ -81,7 +90,7 @@ function styled(markup: string): RichText {
 export function paragraphsOf(markup: string): Block[] {
   const whole = markup
     .replace(/<\/?i>/g, '_')
-    .replace(/(?<=[\p{L},;]) *\n\s*(?=\p{Ll})/gu, ' ');
+    .replace(/(?<=[\p{L},;:]) *\n\s*(?=\p{Ll})/gu, ' ');
   return typeset(whole)
     .split(/\s*\n\s*/)
     .map((line, i, lines): Block => {

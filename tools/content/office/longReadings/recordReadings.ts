@@ -4,7 +4,7 @@ import type { HourRecord } from '../records';
 import { firstReading } from './firstReading';
 import { isWholeResponsory, pageResponsory } from './responsory';
 import { secondReading } from './secondReading';
-import { BORROWED_RESPONSORIES } from './substitutes';
+import { BORROWED_RESPONSORIES, RESPONSORY_ROWS } from './substitutes';
 import type { Fallback, Library, Reading } from './types';
 
 /** A record's reading with its responsory, before the season has its say. */
@@ -61,7 +61,9 @@ export function recordReading(
     BORROWED_RESPONSORIES[`${recordId} ${reading}`]?.split(' ') ?? [];
   const lender = library.records.find('officium', lenderId);
   const isFromBible = fallback === 'first reading printed from our Bible';
+  const rows = RESPONSORY_ROWS[`${recordId} ${reading}`];
   const lines =
+    rows?.map(id => library.records.row('responsorios', id)) ??
     lender?.lines(PARTS[lent as Reading].responsory) ??
     text.responsory ??
     ownResponsory(library, record, reading, isFromBible);

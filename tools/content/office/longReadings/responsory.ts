@@ -1,9 +1,10 @@
 import type { OfficeSection } from '../../../../src/types/office';
+import type { Block } from '../../../../src/types/text';
 import { inSeason, withoutAlleluia, type AlleluiaUse } from '../alleluia';
 import { wordsOf } from '../markup';
 import type { PageSection } from '../pages/readPage';
 import { sharedStems } from './fit';
-import { typeset, withFullStop } from './prose';
+import { asSentence, typeset, withFullStop } from './prose';
 
 /** The book's note that Easter time adds Aleluya, in the spelling of these records. */
 const EASTER_NOTE = /\s*\(T\. ?P\.:? Aleluya\.?\)/;
@@ -13,40 +14,44 @@ export const pageResponsory = ({ lines }: PageSection): string[] =>
     .filter(Boolean)
     .map(line => line.replace(/^\$[VR]\.\$/, '').replace(/\s*\$?\*\$?/, ''));
 
-/** Whether it has three lines, of which the last takes up the first. */
+const isVerse = (position: number): boolean => position % 2 === 1;
+
+/** Whether each verse has words of its own, and is answered with a part of the response. */
 export function isWholeResponsory(lines: string[]): boolean {
-  if (lines.length !== 3 || lines.some(line => wordsOf(line).length < 8)) {
-    return false;
-  }
-  const [response, , repeated] = lines.map(line =>
-    withoutAlleluia(wordsOf(line)),
+  const words = lines.map(line => withoutAlleluia(wordsOf(line)));
+  return (
+    words.length >= 3 &&
+    !isVerse(words.length - 1) &&
+    words.every(
+      (line, i) =>
+        line.length >= 8 &&
+        (isVerse(i)
+          ? !words[0].toLowerCase().includes(line.toLowerCase())
+          : sharedStems(line, words[0]) > 0.5),
+    )
   );
-  return sharedStems(repeated, response) > 0.5;
 }
 
-/** Labelled by position, since the records swap ℟ and ℣. The verse takes no Aleluya. */
+/** Labelled by position, since the records swap ℟ and ℣. A verse takes no Aleluya. */
 export function responsorySection(
   lines: string[],
   use: AlleluiaUse,
 ): OfficeSection {
-  const [response, verse, repeated] = lines.map(line =>
-    typeset(
-      wordsOf(line)
-        .replace(EASTER_NOTE, '')
-        .replace('Aleluya Aleluya', 'Aleluya'),
-    ),
-  );
-  const said = (text: string): string => inSeason(withFullStop(text), use);
-  return {
-    key: 'responsory',
-    heading: 'Responsorio',
-    blocks: [
-      { kind: 'response', text: said(response) },
-      {
-        kind: 'versicle',
-        text: use === 'omitted' ? withoutAlleluia(verse) : verse,
-      },
-      { kind: 'response', text: said(repeated) },
-    ],
-  };
+  const blocks = lines.map((line, i): Block => {
+    const text = asSentence(
+      typeset(
+        wordsOf(line)
+          .replace(EASTER_NOTE, '')
+          .replace('Aleluya Aleluya', 'Aleluya'),
+      ),
+    );
+    if (!isVerse(i)) {
+      return { kind: 'response', text: inSeason(withFullStop(text), use) };
+    }
+    return {
+      kind: 'versicle',
+      text: use === 'omitted' ? withoutAlleluia(text) : text,
+    };
+  });
+  return { key: 'responsory', heading: 'Responsorio', blocks };
 }

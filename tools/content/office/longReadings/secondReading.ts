@@ -104,9 +104,7 @@ export function secondReading(
   if (path) return fromPage(library, path, own);
   const headingId = record.pointer('lectura_patristica_cita_a')!;
   const old = oldTextFor(library.oldTexts, headingId);
-  // A first reading overwrote St Agnes's text and its citation, but not its title.
-  if (!old || (old.citation.includes('$') && !agree(work, old.citation)))
-    return undefined;
+  if (!old) return undefined;
   const { title, source } = oldHeading(old);
   if (!agree(own.title, title) || !agree(own.source, source)) {
     throw new Error(`${record.id}: "${own.title}" has the text of "${title}"`);

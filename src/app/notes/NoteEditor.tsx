@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import {
   KeyboardAvoidingView,
-  Modal,
   StyleSheet,
   TextInput,
   View,
@@ -9,6 +8,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
+import { Overlay } from '../../components/ui/Overlay';
 import { UiText } from '../../components/ui/UiText';
 import { commonWords } from '../../constants/words/common';
 import { notesWords } from '../../constants/words/notes';
@@ -47,13 +47,10 @@ export function NoteEditor({
     if (isShown && isReady) field.current?.focus();
   }, [isShown, isReady]);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={words.title(label)}
+    <Overlay
+      label={words.title(label)}
       onShow={() => setIsShown(true)}
-      onRequestClose={onClose}
+      onClose={onClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -121,7 +118,7 @@ export function NoteEditor({
           </View>
         </Screen>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

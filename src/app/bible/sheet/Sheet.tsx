@@ -1,18 +1,13 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import {
-  Modal,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '../../../components/layout/Column';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { IconButton } from '../../../components/ui/IconButton';
+import { Overlay } from '../../../components/ui/Overlay';
 import { UiText } from '../../../components/ui/UiText';
 import { commonWords } from '../../../constants/words/common';
 import { themedStyles } from '../../../hooks/useTheme';
@@ -35,7 +30,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** Shown for as long as it is mounted. The modal brings the Android button, Escape and a screen reader's focus. */
+/** A titled bottom sheet, shown for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
@@ -60,14 +55,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     [styles, title, onClose],
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <BottomSheet
           snapPoints={[
@@ -104,7 +92,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
           onPress={onClose}
         />
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

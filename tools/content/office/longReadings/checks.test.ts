@@ -1,5 +1,6 @@
 import { blocksText } from '../../../../src/domain/richText';
 import { misfit } from './fit';
+import { byFirstId } from './oldTexts';
 import { createProofreader } from './proofreader';
 import { isWholeResponsory, responsorySection } from './responsory';
 
@@ -33,6 +34,15 @@ test('a slip is mended as whole words, and an unused row is named', () => {
   expect(unused()).toEqual(['nunca']);
 });
 
+test('a repeated id means its first row, and the later one is kept', () => {
+  const rows = ['uno', 'dos', 'tres'].map(val => ({ id: 7, val }));
+  expect([...byFirstId(rows.slice(0, 2))]).toEqual([
+    [7, 'uno'],
+    [-7, 'dos'],
+  ]);
+  expect(() => byFirstId(rows)).toThrow('three times');
+});
+
 describe('a responsory', () => {
   const lines = [
     '$℣. $Frase primera, parte repetida. (T.P.: Aleluya.)',
@@ -61,6 +71,9 @@ describe('a responsory', () => {
   test('is broken unless its last line takes up the first', () => {
     expect(isWholeResponsory(lines)).toBe(true);
     expect(isWholeResponsory([lines[0], lines[2], lines[1]])).toBe(false);
+    expect(isWholeResponsory([lines[0], lines[2], lines[2]])).toBe(false);
+    expect(isWholeResponsory([...lines, lines[1]])).toBe(false);
+    expect(isWholeResponsory([...lines, lines[1], lines[2]])).toBe(true);
     expect(isWholeResponsory(['TBD', 'TBD', 'TBD'])).toBe(false);
   });
 });

@@ -5,6 +5,7 @@ import { misfit } from './fit';
 import { cleanTitle, splitCitation } from './heading';
 import { oldTextFor } from './oldTexts';
 import { paragraphsOf } from './prose';
+import { REMAPPED_TEXTS } from './substitutes';
 import type { Fallback, Library, ReadingText } from './types';
 
 /** A liturgical translation of some passage, under the line that announces it. */
@@ -15,6 +16,7 @@ interface Candidate {
   fallback: Fallback;
 }
 
+const UNDER_ANOTHER_HEADING = 'first reading found under another heading';
 const NUMBERS = /\d+\s*,.*\d[a-z]?/;
 const bookWord = (lead: string): string | undefined =>
   lead.match(/\p{L}+(?=\P{L}*$)/u)?.[0];
@@ -24,8 +26,7 @@ function* candidates(library: Library): Generator<Candidate> {
   for (const { citation, text } of library.oldTexts.values()) {
     const [lead, reference = ''] = citation.split('$');
     const numbers = reference.match(NUMBERS)?.[0];
-    const fallback = 'first reading found under another heading';
-    if (numbers) yield { lead, numbers, text, fallback };
+    if (numbers) yield { lead, numbers, text, fallback: UNDER_ANOTHER_HEADING };
   }
   for (const path of library.pagePaths) {
     const reading = library
@@ -73,26 +74,32 @@ export function firstReading(
   );
   const headingId = record.pointer('lectura_biblica_cita_a')!;
   const mapped = oldTextFor(library.oldTexts, headingId)?.text;
-  const found = mapped ? undefined : sameVerses(library, lead, reference);
+  const isRemapped = headingId in REMAPPED_TEXTS;
+  const found =
+    mapped || isRemapped ? undefined : sameVerses(library, lead, reference);
   const text = mapped ?? found?.text;
   // A second book after the semicolon cannot be part of one link.
-  const parts = reference.split(/; (?=\d \p{L})/u).map(part => {
-    const { passage } = bible.citeLiturgy(part, text);
-    if (!passage) throw new Error(`${record.id}: cannot resolve "${part}"`);
+  const citations = reference
+    .split(/; (?=\d \p{L})/u)
+    .map(part => bible.citeLiturgy(part, text));
+  const parts = citations.map(({ label, passage }) => {
+    if (!passage) throw new Error(`${record.id}: cannot resolve "${label}"`);
     return passage;
   });
+  const label = citations.map(citation => citation.label).join('; ');
   const problem = mapped && misfit(mapped, parts.flatMap(bible.versesOf));
   if (problem) throw new Error(`${record.id}: its ${reference} ${problem}`);
+  const elsewhere = isRemapped ? UNDER_ANOTHER_HEADING : found?.fallback;
   const title = cleanTitle(mend(record.text('lectura_biblica_titulo_a')!));
   const opening: Block[] = [
     { kind: 'title', text: title },
     { kind: 'epigraph', text: lead },
   ];
   return {
-    source: { label: reference, passage: parts[0] },
+    source: { label, passage: parts[0] },
     blocks: opening.concat(
       text ? paragraphsOf(mend(text)) : biblePassage(bible, parts[0]),
     ),
-    fallback: text ? found?.fallback : 'first reading printed from our Bible',
+    fallback: text ? elsewhere : 'first reading printed from our Bible',
   };
 }

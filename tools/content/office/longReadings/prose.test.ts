@@ -10,6 +10,8 @@ test.each([
   ['«Uno.\n\n»Dos.»', '«Uno.\n\nDos.»'],
   ['«Cortado aquí.', '«Cortado aquí.»'],
   ['Ven -dice él-, y mira.', 'Ven —dice él—, y mira.'],
+  ['Dijo: «Ven «. Y fue.', 'Dijo: «Ven». Y fue.'],
+  ['¿Vienes?. Es aquél que canta...', '¿Vienes? Es aquel que canta...'],
   ['Un párrafo\n\npartido.', 'Un párrafo partido.'],
   ['Sin punto\n\nOtro , mal.Pegado..', 'Sin punto.\n\nOtro, mal. Pegado.'],
 ])('sets %j', (markup, expected) => {

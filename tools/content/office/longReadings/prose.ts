@@ -62,7 +62,10 @@ export function typeset(text: string): string {
     .replace(/ (?=[,;:.!?»”’)])|(?<=[¡¿«“‘(]) /g, '')
     .replace(/(?<=\p{Ll}{2}[,;:.?!])(?=[\p{L}¿¡«])/gu, ' ')
     .replace(/(?<=[?!]|(?<!\.)\.)\.(?!\.)/g, '')
-    .replace(/(?<![\p{L}])([Aa])quél(?= (?:que|a quien|en que) )/gu, '$1quel');
+    .replace(
+      /(?<![\p{L}])([Aa])quél(?= (?:que|al? qu\p{L}+|en (?:que|cuy[oa])) )/gu,
+      '$1quel',
+    );
 }
 
 /** With a capital, and without the stop that the line before it left behind. */

@@ -22,7 +22,7 @@ async function findings(page, ...audits) {
   await walkScreens(page, visit);
   await standInFeed(page);
   await page.goto('/noticias');
-  await expect(page.getByRole('link').first()).toBeVisible();
+  await expect(button(page, /Noticia de prueba 1/)).toBeVisible();
   await visit('news');
   return found;
 }

@@ -64,5 +64,5 @@ export const BlockView = memo(function BlockView({
 
 const styles = StyleSheet.create({
   signed: { flexDirection: 'row', gap: space.sm },
-  said: { flex: 1 },
+  said: { flex: 1, minWidth: 0 },
 });

@@ -79,7 +79,11 @@ describeFullContent('the real Bible', () => {
         line => line.kind,
       );
     expect(await kindsOf('JHN.18', 38)).toEqual(['prose', 'heading', 'prose']);
-    expect(await kindsOf('ISA.40', 1)).toEqual(['heading', 'poetry', 'poetry']);
+    expect(await kindsOf('ISA.40', 1)).toEqual([
+      ...Array(4).fill('heading'),
+      'poetry',
+      'poetry',
+    ]);
   });
 
   test('a skipped verse leaves its footnote to the one before', async () => {

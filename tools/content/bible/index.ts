@@ -74,7 +74,7 @@ function assemble(source: SourceChapter[]): BiblePart {
 export function compileBible(sources: Sources): BiblePart {
   const corrections = readCorrections();
   const part = assemble(
-    correct(readSwordModule(sources), corrections).map(moveHeadings),
+    moveHeadings(correct(readSwordModule(sources), corrections)),
   );
   return {
     ...part,

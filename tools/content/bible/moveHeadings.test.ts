@@ -3,12 +3,25 @@ import { moveHeadings } from './moveHeadings';
 
 const HEADING = '<title type="x-s">Título</title>';
 const NOTE = '<note placement="foot">Nota.</note>';
-const move = slots => moveHeadings({ bookId: 'GEN', number: 1, slots }).slots;
+const move = slots =>
+  moveHeadings([{ bookId: 'GEN', number: 1, slots }])[0].slots;
 
 test('a closing heading passes to the next verse, and one in mid-verse stays', () => {
   expect(move([`Uno.${HEADING}Dos.${HEADING}${NOTE}`, 'Tres.'])).toEqual([
     `Uno.${HEADING}Dos.`,
     `${HEADING}${NOTE}Tres.`,
+  ]);
+});
+
+test('a heading passes to the next chapter, never to the next book', () => {
+  const chapters = ['GEN', 'GEN', 'EXO'].map(bookId => ({
+    bookId,
+    slots: [`Uno.${HEADING}`],
+  }));
+  expect(moveHeadings(chapters).map(({ slots }) => slots[0])).toEqual([
+    'Uno.',
+    `${HEADING}Uno.${HEADING}`,
+    `Uno.${HEADING}`,
   ]);
 });
 

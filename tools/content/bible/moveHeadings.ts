@@ -12,13 +12,21 @@ function splitClosingHeadings(slot: string): [verse: string, rest: string] {
     : [slot, ''];
 }
 
-/** A heading that ends a verse opens the chapter's next, with any footnote after it. */
-export function moveHeadings(chapter: SourceChapter): SourceChapter {
-  const slots = [...chapter.slots];
-  for (let at = 0; at < slots.length - 1; at++) {
-    const [verse, rest] = splitClosingHeadings(slots[at]);
-    slots[at] = verse;
-    slots[at + 1] = rest + slots[at + 1];
-  }
-  return { ...chapter, slots };
+/** A heading that ends a verse opens the book's next, with any footnote after it. */
+export function moveHeadings(chapters: SourceChapter[]): SourceChapter[] {
+  let carried = '';
+  return chapters.map((chapter, index) => ({
+    ...chapter,
+    slots: chapter.slots.map((slot, at) => {
+      const whole = carried + slot;
+      const endsBook =
+        at === chapter.slots.length - 1 &&
+        chapters[index + 1]?.bookId !== chapter.bookId;
+      const [verse, rest] = endsBook
+        ? [whole, '']
+        : splitClosingHeadings(whole);
+      carried = rest;
+      return verse;
+    }),
+  }));
 }

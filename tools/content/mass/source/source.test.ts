@@ -82,6 +82,7 @@ describe('mend', () => {
     ['uno ,dos.Tres..', 'uno, dos. Tres.'],
     ['dijo: \'ven\' y "vete"', 'dijo: ‘ven’ y “vete”'],
     ['paz -dijo-, Dios-con-nosotros', 'paz —dijo—, Dios-con-nosotros'],
+    ['«¡Uno, dos! ».', '«¡Uno, dos!».'],
     ['El respondió. El mensajero', 'Él respondió. El mensajero'],
   ])('mends %s', (printed, right) => {
     expect(mendTypography(printed)).toBe(right);

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import type { MassBook } from '../../../src/services/content/massContent';
+import { readTable } from '../readTable';
 import type { CalendarDay } from '../types';
 
 /** Where a celebration's texts are, as "dir/name#id". */
@@ -10,10 +9,10 @@ export interface RecordKeys {
 }
 
 const KEYS_BY_CELEBRATION = new Map<string, RecordKeys>(
-  readFileSync(join(__dirname, 'mass-keys.tsv'), 'utf8')
-    .split('\n')
-    .map(row => row.split('\t'))
-    .map(([id, missal, lectionary]) => [id, { missal, lectionary }]),
+  readTable(__dirname, 'mass-keys.tsv').map(([id, missal, lectionary]) => [
+    id,
+    { missal, lectionary },
+  ]),
 );
 
 // The table follows Spain, which has a Mass of its own for its patron.

@@ -40,7 +40,7 @@ export function compileMass({ sources, bible, days }: CompileInputs): MassPart {
     if (!citation.passage) unresolved.add(reference);
     return citation;
   });
-  const readingsOf = readingsOfDay(book, cite);
+  const readingsOf = readingsOfDay(book, cite, bible.versesOf);
   const part = packMass(
     days,
     day => ({ sections: readingsOf(day) }),

@@ -8,7 +8,7 @@ import {
 import type { PrayerSection } from '../../../src/types/text';
 import type { CalendarDay } from '../types';
 import { variantOf } from './dayKeys';
-import { memoise } from './memoise';
+import { memoised } from '../memoised';
 
 /** Characters of JSON after which a page is full. */
 const PAGE_SIZE = 60_000;
@@ -35,7 +35,7 @@ export function packBook(
   let filled = PAGE_SIZE;
   let entries = 0;
 
-  const addressOf = memoise((section: PrayerSection): SectionAddress => {
+  const addressOf = memoised((section: PrayerSection): SectionAddress => {
     if (filled >= PAGE_SIZE) {
       pages.push([]);
       filled = 0;
@@ -44,13 +44,13 @@ export function packBook(
     return [pages.length - 1, pages[pages.length - 1].push(section) - 1];
   }, JSON.stringify);
 
-  const enter = memoise((entry: BookIndex[string]): string => {
+  const enter = memoised((entry: BookIndex[string]): string => {
     const id = (entries++).toString(36);
     index[id] = entry;
     return id;
   }, JSON.stringify);
 
-  const idOf = memoise(
+  const idOf = memoised(
     (day: CalendarDay): string => {
       try {
         const { sections, ...rest } = textsOf(day);

@@ -1,7 +1,7 @@
 import type { MassSectionKey, ReadingKind } from '../../../src/types/mass';
 import type { Block, PrayerSection } from '../../../src/types/text';
 import type { CalendarDay, CompiledBible } from '../types';
-import { memoise } from './memoise';
+import { memoised } from '../memoised';
 import type { DayTexts } from './packBook';
 
 const WEEKDAYS = [
@@ -55,7 +55,7 @@ const SAMPLE_PSALM: Block[] = [
 export function sampleReadingsOf(
   bible: CompiledBible,
 ): (day: CalendarDay) => DayTexts {
-  const cite = memoise((reference: string) => bible.cite(reference));
+  const cite = memoised((reference: string) => bible.cite(reference));
   return day => {
     const hasSecond = day.dayOfWeek === 0 || day.rank === 'solemnity';
     const sections = READINGS.filter(

@@ -1,7 +1,7 @@
 import { blocksText } from '../../../src/domain/richText';
 import type { PrayerSection } from '../../../src/types/text';
 import type { CalendarDay } from '../types';
-import { memoise } from './memoise';
+import { memoised } from '../memoised';
 import type { DayTexts } from './packBook';
 
 const SHORTEST_TEXT = 20;
@@ -10,9 +10,7 @@ const LEFTOVER = /[$_`<>{}\\*|\uFFFD]|&#?\w+;|[RV]\/\.|\(T\. ?P\.|[ßäöàèì�
 const FOREIGN_WORD =
   /(?<![\p{L}-])(the|and|und|der|che|il|nel|não|est|et|nous)(?![\p{L}-])/u;
 
-const textOf = memoise(blocksText);
-
-const leftoverIn = memoise(
+const leftoverIn = memoised(
   (text: string) => text.match(LEFTOVER) ?? text.match(FOREIGN_WORD),
 );
 
@@ -22,7 +20,7 @@ function problemOf(
 ): string | undefined {
   const isLent = day.season === 'lent';
   for (const { blocks } of [section, ...(section.alternatives ?? [])]) {
-    const text = textOf(blocks);
+    const text = blocksText(blocks);
     if (text.length < SHORTEST_TEXT) return 'is empty';
     const stray =
       leftoverIn(text) ??

@@ -1,6 +1,6 @@
 import type { CalendarDay } from '../../types';
 import { keysOf } from '../dayKeys';
-import { memoise } from '../memoise';
+import { memoised } from '../../memoised';
 import type { Book } from '../source/book';
 import { splitBefore } from '../source/line';
 import {
@@ -29,7 +29,7 @@ function cites({ heading, body }: PrintedReading, citation: string): boolean {
 
 /** Gives a day's readings in the order proclaimed. */
 export function readingChooser(book: Book): (day: CalendarDay) => Choice[] {
-  const readingsOf = memoise((key: string) =>
+  const readingsOf = memoised((key: string) =>
     printedReadings(book.linesOf(key)),
   );
 
@@ -65,11 +65,10 @@ export function readingChooser(book: Book): (day: CalendarDay) => Choice[] {
     }
     const own = ofYear(key, day).filter(reading => reading.kind === kind);
     const [dueKind, dueCycles = ''] = FOLDED_BUT_DUE[id] ?? [];
-    const wantsFolded = dueKind === kind && dueCycles.includes(day.sundayCycle);
-    const isDue = ({ isFolded }: PrintedReading): boolean =>
-      isFolded === wantsFolded;
+    if (dueKind === kind && dueCycles.includes(day.sundayCycle))
+      return own.filter(({ isFolded }) => isFolded);
     return own.length
-      ? own.sort((a, b) => Number(isDue(b)) - Number(isDue(a)))
+      ? own.sort((a, b) => Number(a.isFolded) - Number(b.isFolded))
       : linked(key, kind);
   }
 

@@ -1,8 +1,8 @@
 import type { StoredReading } from '../../../../src/services/content/massContent';
 import type { Block, Citation } from '../../../../src/types/text';
-import type { CalendarDay } from '../../types';
+import type { CalendarDay, CompiledBible } from '../../types';
 import type { LiturgyCiter } from '../../bible/citeLiturgy';
-import { memoise } from '../memoise';
+import { memoised } from '../../memoised';
 import type { Book } from '../source/book';
 import { textOf } from '../source/line';
 import { readingChooser, type Choice } from './chooseReadings';
@@ -23,15 +23,19 @@ interface Text {
   blocks: Block[];
 }
 
-const chapterOf = ({ source }: Text): string | undefined =>
-  source?.label.split(',')[0];
-const lengthOf = ({ blocks }: Text): number => JSON.stringify(blocks).length;
+type VersesOf = CompiledBible['versesOf'];
 
-function alternativeLabel(other: Text, chosen: Text): string {
+/** A shorter form reads only verses of the longer one. */
+function alternativeLabel(
+  other: Text,
+  chosen: Text,
+  versesOf: VersesOf,
+): string {
   if (!other.source) return 'O bien';
-  const isShorter =
-    chapterOf(other) === chapterOf(chosen) &&
-    lengthOf(other) < lengthOf(chosen);
+  const [its, all] = [other, chosen].map(({ source }) =>
+    source?.passage ? versesOf(source.passage).map(verse => verse.id) : [],
+  );
+  const isShorter = its.length > 0 && its.every(id => all.includes(id));
   return `${isShorter ? 'Más breve' : 'O bien'}: ${other.source.label}`;
 }
 
@@ -39,25 +43,29 @@ function alternativeLabel(other: Text, chosen: Text): string {
 export function readingsOfDay(
   book: Book,
   cite: LiturgyCiter,
+  versesOf: VersesOf,
 ): (day: CalendarDay) => StoredReading[] {
   const choose = readingChooser(book);
-  const writer = memoise((isLent: boolean) =>
-    memoise(
-      (printed: PrintedReading): Text => {
-        const { reference, words, blocks } = writeReading(printed, isLent);
-        return reference
-          ? { source: cite(reference, words), blocks }
-          : { blocks };
-      },
-      printed => printed.heading,
-    ),
+  const write = memoised(
+    (printed: PrintedReading, isLent: boolean): Text => {
+      const { reference, words, blocks } = writeReading(printed, isLent);
+      return reference
+        ? { source: cite(reference, words), blocks }
+        : { blocks };
+    },
+    ({ kind, heading, body }, isLent) =>
+      [
+        isLent,
+        kind,
+        ...[heading, ...body].map(line => line.citation + textOf(line)),
+      ].join(),
   );
 
   function reading(choice: Choice, isLent: boolean): StoredReading {
     const [{ kind }] = choice;
-    const [chosen, ...others] = choice.map(writer(isLent));
+    const [chosen, ...others] = choice.map(printed => write(printed, isLent));
     const alternatives = others.map(other => ({
-      label: alternativeLabel(other, chosen),
+      label: alternativeLabel(other, chosen, versesOf),
       blocks: other.blocks,
     }));
     return {

@@ -13,7 +13,7 @@ const NUMBERED =
 const ORDINALS = ['primer', 'segund', 'tercer'];
 
 /** The book that a "Lectura del…" sentence names: "1 Corintios". */
-export function bookOf(sentence: string): string {
+function bookOf(sentence: string): string {
   const lower = foldText(sentence);
   const name = NAMES.split(' ').find(word => lower.includes(foldText(word)));
   if (!name) throw new Error(`No book is named in "${sentence}"`);

@@ -43,7 +43,7 @@ export const PICKS: Record<
   },
 };
 
-/** Where the text that the source folds away is the one due: by record, its kind and its Sunday cycles. */
+/** Where the text that the source folds away replaces the usual one: by record, its kind and its Sunday cycles. */
 export const FOLDED_BUT_DUE: Record<string, [PrintedKind, string] | undefined> =
   {
     // In year A the usual text was read the day before.

@@ -5,10 +5,10 @@ import type {
   MissalDay,
 } from '../../../../src/types/mass';
 import type { Block } from '../../../../src/types/text';
-import type { CalendarDay, Sources } from '../../types';
+import type { CalendarDay } from '../../types';
 import type { LiturgyCiter } from '../../bible/citeLiturgy';
 import { isEastertide, keysOf } from '../dayKeys';
-import { openBook, type Book } from '../source/book';
+import type { Book } from '../source/book';
 import { commonOf, saintNameOf, withSaintName } from './commons';
 import { prefaceOf } from './preface';
 import { goodFridaySections, vigilSections } from './rites';
@@ -86,12 +86,4 @@ export function massOfDay(
   return /^(holy_thursday|thursday_of_the_lords_supper)$/.test(day.id)
     ? { title: 'Misa vespertina de la Cena del Señor', sections }
     : { sections };
-}
-
-/** The collects that the day's Mass may use, as plain text. Good Friday and Holy Saturday have none. */
-export function collectsOf(sources: Sources, day: CalendarDay): string[] {
-  if (/^(friday_of_the_passion|holy_saturday)/.test(day.id)) return [];
-  return textsOf(openBook(sources), day, 'collect').map(({ blocks }) =>
-    blocksText(blocks),
-  );
 }

@@ -36,12 +36,13 @@ const MARIAN_OCCASIONS: Record<string, string | undefined> = {
 
 function withOccasion(line: Line, day: CalendarDay): Line {
   const printed = textOf(line);
-  if (!/\*\*\*|\(o bien: esta noche/.test(printed)) return line;
+  if (!/\*\*\*|\(o bien: esta noche|\[hoy\]/.test(printed)) return line;
   const inOctave =
     day.rank === 'solemnity' ? 'este día glorioso' : 'este tiempo';
   const time = day.id === 'holy_saturday' ? 'esta noche' : inOctave;
   const text = printed
     .replace('***', MARIAN_OCCASIONS[day.id] ?? 'conmemoración')
+    .replace(' [hoy]', day.id === 'ascension_of_the_lord' ? ' hoy' : '')
     .replace(/este día glorioso \(.*\)/, time);
   return { ...line, runs: [{ text }] };
 }

@@ -1,5 +1,5 @@
 import type { Sources } from '../../types';
-import { memoise } from '../memoise';
+import { memoised } from '../../memoised';
 import { CORRECTIONS } from './corrections';
 import { flatten } from './flatten';
 import { joinPair } from './joinPair';
@@ -21,11 +21,11 @@ function isForeign(line: Line): boolean {
   );
 }
 
-/** One book for the Mass, the saints and the office, so that each file is parsed once. */
-export const openBook = memoise((sources: Sources): Book => {
-  const recordsOf = memoise((file: string) => joinPair(sources, file));
+/** Parses a file when it is first read. */
+export function openBook(sources: Sources): Book {
+  const recordsOf = memoised((file: string) => joinPair(sources, file));
   return {
-    linesOf: memoise((key: string) => {
+    linesOf: memoised((key: string) => {
       const [file, id] = key.split('#');
       const record = recordsOf(file).get(id);
       if (!record) throw new Error(`The missal has no record ${key}`);
@@ -38,4 +38,4 @@ export const openBook = memoise((sources: Sources): Book => {
     }),
     keysOf: file => [...recordsOf(file).keys()].map(id => `${file}#${id}`),
   };
-});
+}

@@ -64,8 +64,8 @@ describeFullContent('the Mass of the real pack', () => {
     ['2026-12-27', 'es', 'gospel', 'Lc 2,22-40'],
     ['2026-10-15', 'es', 'first', 'Si 15,1-6'],
     ['2026-10-15', 'general', 'first', 'Ef 1,1-10'],
-    ['2027-03-21', 'es', 'psalm', 'Sal 21 (22),8-9.17-18a.19-20.23-24'],
-    ['2027-03-29', 'es', 'psalm', 'Sal 15 (16),1-2a.5.7-8.9-10.11'],
+    ['2027-03-21', 'es', 'psalm', 'Salmo 21 (22),8-9.17-18a.19-20.23-24'],
+    ['2027-03-29', 'es', 'psalm', 'Salmo 15 (16),1-2a.5.7-8.9-10.11'],
   ] as const)(
     'on %s in %s, the %s is %s',
     async (date, calendar, kind, label) => {
@@ -102,7 +102,7 @@ describeFullContent('the Mass of the real pack', () => {
       ({ source }) => source?.label.split(' ')[0],
     );
     expect(books.join(' ')).toBe(
-      'Gn Sal Gn Sal Ex Ex Is Sal Is Is Ba Sal Ez Sal Rm Sal Mc',
+      'Gn Salmo Gn Salmo Ex Ex Is Salmo Is Is Ba Salmo Ez Salmo Rm Salmo Mc',
     );
   });
 

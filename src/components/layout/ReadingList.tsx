@@ -41,6 +41,8 @@ interface ReadingListProps<Item> {
 /** Points drawn beyond the screen, so that a fling meets no blank. */
 const DRAW_DISTANCE = 600;
 const FIRST_PAINT_MS = 300;
+/** By default the first screenful is drawn and measured two rows at a time. */
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
 
 const keyOf = (_item: unknown, index: number): string => String(index);
 
@@ -112,6 +114,7 @@ function Rows<Item>({
       getItemType={itemType}
       initialScrollIndex={firstDrawn > 0 ? firstDrawn : undefined}
       drawDistance={drawsAhead ? DRAW_DISTANCE : 0}
+      overrideProps={FIRST_BATCH}
       contentContainerStyle={useListPadding()}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -54,6 +54,8 @@ export type Block = Stanza | TextBlock | Antiphon;
 /** Another text that the book offers in place of the one shown. */
 export interface Alternative {
   label: string;
+  /** Stands in for the section's own source while this text is shown. Null shows none. */
+  source?: Citation | null;
   blocks: Block[];
 }
 

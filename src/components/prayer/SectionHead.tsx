@@ -19,7 +19,8 @@ export function SectionHead({
   choice,
   onNextChoice,
 }: SectionHeadProps): ReactElement {
-  const { heading, source, alternatives = [] } = section;
+  const { heading, alternatives = [] } = section;
+  const { source = section.source } = alternatives[choice - 1] ?? {};
   return (
     <View style={styles.head}>
       <View style={styles.row}>
@@ -31,7 +32,7 @@ export function SectionHead({
         >
           {heading}
         </BookText>
-        {typeof source === 'object' && <CitationLink {...source} />}
+        {source && typeof source === 'object' && <CitationLink {...source} />}
         {alternatives.length > 0 && (
           <Button
             kind="quiet"

@@ -104,13 +104,12 @@ function blocksOf({ section, antiphon }: HourStep, hour: Hour): Block[] {
   }
 }
 
-/** A hymn is known by its first line. */
+/** A hymn is known by its first line. The opening that replaces the invitatory cites no psalm. */
 function alternativeOf({ key, heading, blocks }: BareSection): Alternative {
   const [firstLine] = blocksText(blocks).split('\n');
-  return {
-    label: key === 'hymn' ? firstLine.replace(/[,;:.]$/, '') : heading,
-    blocks,
-  };
+  return key === 'hymn'
+    ? { label: firstLine.replace(/[,;:.]$/, ''), blocks }
+    : { label: heading, source: null, blocks };
 }
 
 /** An hour with every word in the order said, so that no one scrolls back or recalls from memory. */

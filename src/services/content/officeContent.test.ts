@@ -65,7 +65,7 @@ describeFullContent('on the real pack', () => {
       expect(blocks[0].kind).toBe('antiphon');
       expect(blocks.at(-1)).toEqual(blocks[0]);
       expect(blocksText([blocks.at(-2)]).startsWith('Gloria al Padre')).toBe(
-        !source.label.startsWith('Daniel 3, 57-88'),
+        !source.label.startsWith('Dn 3,57-88'),
       );
     }
   });
@@ -106,7 +106,7 @@ describeFullContent('on the real pack', () => {
 
   test('a psalm carries both numbers and opens the verses of its part', async () => {
     expect(only(await pray('2027-01-07'), 'psalm')[1].source).toEqual({
-      label: 'Salmo 43 (44), 10-17',
+      label: 'Salmo 43 (44),10-17',
       passage: 'PSA.43.10-17',
     });
   });
@@ -148,6 +148,66 @@ describeFullContent('on the real pack', () => {
     }
     const strays = [...leads.saints].filter(([lead]) => leads.season.has(lead));
     expect(strays.map(([, id]) => id)).toEqual([]);
+  });
+
+  test.each(['2027-09-15', '2027-10-07', '2027-11-11'])(
+    "the memorial of %s has Sunday's psalms at Lauds, under its own antiphons",
+    async date => {
+      const labelsOf = sections =>
+        only(sections, 'psalm').map(({ source }) => source.label);
+      expect(labelsOf(await pray(date, 'lauds'))).toEqual([
+        'Salmo 62 (63),2-9',
+        'Dn 3,57-88.56',
+        'Salmo 149',
+      ]);
+    },
+  );
+
+  test('the Archangels say the whole of Psalm 102', async () => {
+    const [, first, second] = only(await pray('2027-09-29'), 'psalm');
+    expect([first.source.passage, second.source.passage]).toEqual([
+      'PSA.102.1-14',
+      'PSA.102.15-22',
+    ]);
+    expect(blocksText(second.blocks)).toContain('ángeles suyos');
+  });
+
+  test("Christmas's First Vespers have nothing of the psalter's", async () => {
+    const [eve, tuesday] = [
+      await pray('2027-12-24', 'vespers'),
+      await pray('2027-07-20', 'vespers'),
+    ];
+    for (const key of ['responsory', 'intercessions']) {
+      expect(only(eve, key)).not.toEqual(only(tuesday, key));
+    }
+  });
+
+  test.each(['25', '27', '28'])(
+    'on %s December, Lauds and Vespers end in different collects',
+    async day => {
+      const date = `2028-12-${day}`;
+      expect(await collect(date, 'vespers')).not.toBe(
+        await collect(date, 'lauds'),
+      );
+    },
+  );
+
+  test('each day after Epiphany has its own short readings', async () => {
+    for (const hour of ['lauds', 'terce', 'sext', 'none']) {
+      const labels = new Set();
+      for (const day of [0, 1, 2, 3, 4, 5]) {
+        const sections = await pray(addDays('2030-01-07', day), hour);
+        labels.add(only(sections, 'shortReading')[0].source.label);
+      }
+      expect(labels.size).toBe(6);
+    }
+  });
+
+  test('the opening offered in place of the invitatory cites no psalm', async () => {
+    const [invitatory] = await pray('2027-01-07', 'lauds');
+    expect(invitatory.source.passage).toBe('PSA.94');
+    expect(invitatory.alternatives[0].source).toBeNull();
+    expect(blocksText(invitatory.blocks)).toContain('descanso.”»');
   });
 
   test('a cold hybrid office reads at most 600 KB', async () => {

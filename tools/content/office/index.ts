@@ -1,3 +1,4 @@
+import { createLiturgyCiter } from '../bible/citeLiturgy';
 import type { CompileInputs, OfficePart } from '../types';
 import { MENDS, openBook } from './book/book';
 import { complineTexts } from './book/complineTexts';
@@ -17,8 +18,13 @@ import { SLIPS } from './sections/slips';
 
 export { sampleOffice } from './sample';
 
-export function compileOffice(inputs: CompileInputs): OfficePart {
-  const { sources, bible, days } = inputs;
+export function compileOffice(given: CompileInputs): OfficePart {
+  const { sources, days } = given;
+  const bible = {
+    ...given.bible,
+    citeLiturgy: createLiturgyCiter(given.bible.books, given.bible.versesOf),
+  };
+  const inputs = { ...given, bible };
   const catalog = psalmCatalog(officeRecords(sources));
   const library: Library = {
     book: openBook(sources, catalog),

@@ -13,7 +13,7 @@ export interface Tables {
 
 function textsOfRows(rows: Rows, base: Texts, tables: Tables): Texts {
   const { row } = tables.records;
-  const { invitatory, hymn, shortReading, responsory, collect } = rows;
+  const { invitatory, hymn, verse, shortReading, responsory, collect } = rows;
   const [lead, ...petitions] = rows.intercessions ?? [];
   const texts: Texts = {
     antiphons: rows.antiphons?.map(id => row('salmos_antifonas', id)),
@@ -23,6 +23,8 @@ function textsOfRows(rows: Rows, base: Texts, tables: Tables): Texts {
   };
   if (invitatory) texts.invitatory = row('invitatorios', invitatory);
   if (hymn) texts.hymn = row('himnos', hymn);
+  if (verse)
+    texts.verse = [verse, verse + 1].map(id => row('responsorios', id));
   if (collect) texts.collect = row('oraciones_finales', collect);
   if (shortReading) {
     texts.shortReading = {
@@ -45,7 +47,7 @@ function textsOfRows(rows: Rows, base: Texts, tables: Tables): Texts {
   if (lead) {
     texts.intercessions = {
       lead: row('preces_intro', lead),
-      response: row('preces_respuesta', lead),
+      response: row('preces_respuesta', rows.response ?? lead),
       petitions: petitions.map(id => row('preces_contenido', id)),
       ourFather: base.intercessions!.ourFather,
     };

@@ -5,6 +5,7 @@ import { memoised } from '../../memoised';
 import { readPage } from '../pages/readPage';
 import { officeRecords, type RecordHour } from '../records';
 import { applyMend } from './applyMend';
+import { CHRISTMAS_MENDS } from './christmasMends';
 import { SANCTORAL_MENDS } from './sanctoralMends';
 import { SEASONAL_MENDS } from './seasonalMends';
 import { outOfEaster, repeatsIn } from './outOfEaster';
@@ -20,7 +21,11 @@ export interface Book {
   psalter(hour: RecordHour, psalterWeek: number, dayOfWeek: number): Texts;
 }
 
-export const MENDS = [...SEASONAL_MENDS, ...SANCTORAL_MENDS];
+export const MENDS = [
+  ...SEASONAL_MENDS,
+  ...CHRISTMAS_MENDS,
+  ...SANCTORAL_MENDS,
+];
 
 const OF_THE_SEASON = /easter|ascension|pentecost|sunday|faithful_departed/;
 

@@ -6,6 +6,8 @@ export interface Rows {
   invitatory?: number;
   hymn?: number;
   antiphons?: number[];
+  /** The versicle's id, which the response's follows. */
+  verse?: number;
   /** The citation's id, which the text's follows. */
   shortReading?: number;
   /** The long reading whose end completes the short one, and the words from which it does. */
@@ -16,6 +18,8 @@ export interface Rows {
   gospelAntiphon?: number[];
   /** The id of the lead and its response, then the petitions'. */
   intercessions?: number[];
+  /** The response's id, where it is not the lead's. */
+  response?: number;
   collect?: number;
 }
 
@@ -36,6 +40,9 @@ export interface Mend {
 }
 
 export const DAYTIME_HOURS: RecordHour[] = ['tertia', 'sexta', 'nona'];
+
+/** The parts that a season's weekdays repeat from week to week. */
+export const SEASONAL: Part[] = ['hymn', 'shortReading', 'intercessions'];
 
 // The kinds of fallback, as the build report names them.
 export const SEASON_LENDS = 'Another day of the same season lends a text';

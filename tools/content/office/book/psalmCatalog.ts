@@ -1,4 +1,5 @@
 import { foldText } from '../../../../src/domain/foldText';
+import { GLORY_BE } from '../../../../src/domain/commonPrayers';
 import { RECORD_HOURS, type OfficeRecords } from '../records';
 import { PSALM_PLACES } from './texts';
 
@@ -25,6 +26,23 @@ function keyOf(heading: string): string {
   return `${name.startsWith('Salmo') ? '' : book}${chapter}${part}`;
 }
 
+const PSALM_102_THIRDS = [10129, 10130, 10131];
+/** The id of "Salmo 102 A", which that of "Salmo 102 B" follows. No table has either. */
+export const HALVED_PSALM = 1_000_000;
+
+/** The Archangels say Psalm 102 in halves, and the records have it only in the psalter's thirds. */
+function halvesOf(thirds: PsalmEntry[]): PsalmEntry[] {
+  const title = thirds[0].heading.split(':')[1];
+  const [first, second] = thirds
+    .map(({ text }) => text.split(GLORY_BE[0])[0])
+    .join('')
+    .split(/(?=Los días del hombre)/);
+  return [
+    { heading: `Salmo 102 A:${title}`, text: first + GLORY_BE[0] },
+    { heading: 'Salmo 102 B', text: second + GLORY_BE[0] },
+  ];
+}
+
 /** Every psalm and canticle that a record names. */
 export function psalmCatalog(records: OfficeRecords): PsalmCatalog {
   const entries = new Map<number, PsalmEntry>();
@@ -38,6 +56,9 @@ export function psalmCatalog(records: OfficeRecords): PsalmCatalog {
       });
     }
   }
+  halvesOf(PSALM_102_THIRDS.map(id => entries.get(id)!)).forEach((half, i) =>
+    entries.set(HALVED_PSALM + i, half),
+  );
   const keys = [...entries]
     .sort(([a], [b]) => a - b)
     .map(([id, { heading }]) => ({ id, key: keyOf(heading) }));

@@ -24,6 +24,7 @@ const CYRIL =
   'cyril_constantine_the_philosopher_monk_and_methodius_michael_of_thessaloniki_bishop';
 const ANNUNCIATION = 'annunciation_of_the_lord';
 const IMMACULATE = 'immaculate_conception_of_the_blessed_virgin_mary';
+const ARCHANGELS = 'michael_gabriel_and_raphael_archangels';
 const LATERAN = 'dedication_of_the_lateran_basilica';
 
 const MAJOR_HOURS: RecordHour[] = [
@@ -85,7 +86,7 @@ const READINGS: Mend[] = [
     ANNUNCIATION,
     IMMACULATE,
     'nativity_of_the_blessed_virgin_mary',
-    'michael_gabriel_and_raphael_archangels',
+    ARCHANGELS,
   ].map((id): Mend => ({
     hours: ['officium'],
     ids: [id],
@@ -94,6 +95,12 @@ const READINGS: Mend[] = [
     // Only this record kept its hymn.
     parts: id === IMMACULATE ? [...PSALMODY, 'verse'] : undefined,
   })),
+  {
+    hours: ['officium'],
+    ids: [ARCHANGELS],
+    why: "The page's two parts of Psalm 102 are not the psalter's first two",
+    psalms: ['Salmo 96', 'Salmo 102 A', 'Salmo 102 B'],
+  },
   {
     hours: ['officium'],
     ids: [CYRIL],
@@ -119,6 +126,19 @@ const READINGS: Mend[] = [
 ];
 
 const DAY: Mend[] = [
+  ...(
+    [
+      ['martin_of_tours_bishop', 458],
+      ['our_lady_of_sorrows', 824],
+      ['our_lady_of_the_rosary', 302],
+    ] as const
+  ).map(([id, first]): Mend => ({
+    hours: ['laudes'],
+    ids: [id],
+    why: "Leaves the psalms to the weekday, but has antiphons for Sunday's",
+    psalms: ['Salmo 62', 'Daniel 3', 'Salmo 149'],
+    rows: { antiphons: [first, first + 1, first + 2] },
+  })),
   {
     hours: ['laudes'],
     ids: ['teresa_of_jesus_of_avila_virgin'],
@@ -178,9 +198,13 @@ const VESPERS: Mend[] = [
   fromCommon(MARTYRS, [
     'andrew_kim_tae_gon_priest_paul_chong_ha_sang_and_companions_martyrs',
   ]),
-  fromCommon(RELIGIOUS, ['aloysius_gonzaga_religious', 'francis_of_assisi']),
-  fromCommon(APOSTLES, ['bartholomew_apostle', 'matthew_apostle']),
+  fromCommon(RELIGIOUS, ['aloysius_gonzaga_religious']),
+  fromCommon(APOSTLES, ['bartholomew_apostle']),
+  withProper(RELIGIOUS, 'francis_of_assisi', { gospelAntiphon: [1755] }),
+  withProper(APOSTLES, 'matthew_apostle', { gospelAntiphon: [1304] }),
   withProper(RELIGIOUS, 'joachim_and_anne_parents_of_mary', {
+    shortReading: 3642,
+    responsory: [18051, 6],
     gospelAntiphon: [1824],
   }),
   withProper(APOSTLES, 'andrew_apostle', {
@@ -191,16 +215,18 @@ const VESPERS: Mend[] = [
   withProper(APOSTLES, 'chair_of_saint_peter_the_apostle', {
     hymn: 4593,
     antiphons: [11858, 11859, 9993],
+    shortReading: 3496,
     gospelAntiphon: [1972],
   }),
   withProper(APOSTLES, 'conversion_of_saint_paul_the_apostle', {
     hymn: 4305,
-    antiphons: [10995, 9309, 8643],
+    antiphons: [9309, 10995, 8643],
     shortReading: 3936,
     gospelAntiphon: [1684],
   }),
   withProper(APOSTLES, 'philip_and_james_apostles', {
     antiphons: [9434, 9435, 9436],
+    gospelAntiphon: [1164],
   }),
   withProper('mark_evangelist', 'luke_evangelist', { gospelAntiphon: [1793] }),
   withProper(

@@ -2,18 +2,12 @@ import {
   DAYTIME_HOURS,
   NO_FIRST_VESPERS,
   SEASON_LENDS,
+  SEASONAL,
   type Mend,
 } from './mend';
-import { PSALMODY, type Part } from './texts';
+import { PSALMODY } from './texts';
 
 // The records were captured on real dates, so each holds whatever fell on its day that year.
-
-const SEASONAL: Part[] = ['hymn', 'shortReading', 'intercessions'];
-const DAYTIME: Part[] = ['hymn', 'antiphons', 'shortReading'];
-const WHOLE: Part[] = [...SEASONAL, 'gospelAntiphon', 'collect'];
-
-const afterEpiphany = (...days: string[]): string[] =>
-  days.map(day => `${day}_after_epiphany`);
 
 const ADVENT: Mend[] = [
   ...['wednesday', 'thursday', 'friday'].flatMap((day): Mend[] => [
@@ -27,12 +21,24 @@ const ADVENT: Mend[] = [
     {
       hours: ['laudes', 'vesperae'],
       ids: [`advent_3_${day}`],
-      why: 'Its gospel antiphons are in no source',
+      why: 'No record has its gospel antiphons',
       from: `advent_1_${day}`,
       parts: ['gospelAntiphon'],
       standIn: SEASON_LENDS,
     },
   ]),
+  {
+    hours: ['vesperae'],
+    ids: ['advent_3_thursday'],
+    why: 'The only one of those antiphons that is in the table',
+    rows: { gospelAntiphon: [1518] },
+  },
+  {
+    hours: ['officium'],
+    ids: ['advent_december_22'],
+    why: "Holds 21 December's verse",
+    rows: { verse: 12333 },
+  },
   ...[
     ['advent_1_sunday_1v', 'andrew_apostle'],
     ['advent_4_sunday_1v', 'advent_december_21'],
@@ -55,134 +61,6 @@ const ADVENT: Mend[] = [
     ids: ['advent_4_sunday'],
     why: "Holds 24 December's reading",
     from: 'advent_3_sunday',
-  },
-];
-
-const CHRISTMAS: Mend[] = [
-  {
-    hours: ['officium'],
-    ids: ['christmas_octave_day_5'],
-    why: "Holds 30 December's",
-    from: 'sync/2025/dic/29/oficio.htm',
-  },
-  {
-    hours: ['officium'],
-    ids: ['christmas_octave_day_6', 'christmas_octave_day_7'],
-    why: "Holds a hymn of the Latin psalter's weekdays",
-    from: 'nativity_of_the_lord',
-    parts: ['hymn'],
-  },
-  {
-    hours: ['vesperae'],
-    ids: ['holy_innocents_martyrs'],
-    why: "Holds the Holy Family's First Vespers",
-    from: 'christmas_octave_day_6',
-    standIn: SEASON_LENDS,
-    rows: { gospelAntiphon: [2130] },
-  },
-  {
-    hours: DAYTIME_HOURS,
-    ids: ['christmas_time_january_2'],
-    why: "Holds 3 January's; its own were captured under its saints",
-    from: 'basil_the_great_and_gregory_nazianzen_bishops',
-    parts: [...DAYTIME, 'collect'],
-  },
-  {
-    hours: ['vesperae'],
-    ids: ['second_sunday_after_christmas_1v'],
-    why: "Captured as the Sunday's Second Vespers",
-    from: 'second_sunday_after_christmas',
-  },
-  {
-    hours: ['vesperae'],
-    ids: ['second_sunday_after_christmas'],
-    why: 'Holds First Vespers',
-    from: 'nativity_of_the_lord',
-    parts: SEASONAL,
-    standIn: SEASON_LENDS,
-  },
-  {
-    hours: ['vesperae'],
-    ids: ['second_sunday_after_christmas'],
-    why: 'Holds First Vespers',
-    from: 'mary_mother_of_god',
-    parts: ['gospelAntiphon'],
-    standIn: SEASON_LENDS,
-  },
-  {
-    hours: DAYTIME_HOURS,
-    ids: ['second_sunday_after_christmas'],
-    why: 'Holds an Ordinary Sunday',
-    from: 'nativity_of_the_lord',
-    parts: DAYTIME,
-    standIn: SEASON_LENDS,
-  },
-  {
-    hours: ['vesperae'],
-    ids: ['christmas_time_january_4', 'christmas_time_january_5'],
-    why: 'Hold the First Vespers of the Sunday and of Epiphany',
-    from: 'christmas_time_january_3',
-    standIn: SEASON_LENDS,
-    rows: { gospelAntiphon: [1829] },
-  },
-];
-
-/** Lauds and Vespers were captured where the texts go by date, in a year when 7 January was a Tuesday. */
-const EPIPHANY: Mend[] = [
-  {
-    hours: ['laudes'],
-    ids: ['epiphany_of_the_lord'],
-    why: 'The short reading stops after its first verse; the long reading of 24 December ends with the rest',
-    rows: { restOfReading: [1426, 'Escucha: tus vigías'] },
-  },
-  ...[
-    ['tuesday', 'wednesday'],
-    ['wednesday', 'thursday'],
-    ['thursday', 'friday'],
-    ['friday', 'saturday'],
-  ].map(([day, next]): Mend => ({
-    hours: day === 'friday' ? ['laudes'] : ['laudes', 'vesperae'],
-    ids: afterEpiphany(day),
-    why: "Holds the day before's, and the next record holds its own",
-    from: `${next}_after_epiphany`,
-    parts: WHOLE,
-  })),
-  {
-    hours: ['vesperae'],
-    ids: afterEpiphany('friday'),
-    why: "Its own gave way to the Baptism's First Vespers",
-    from: 'monday_after_epiphany',
-    standIn: SEASON_LENDS,
-  },
-  {
-    hours: ['laudes'],
-    ids: afterEpiphany('saturday'),
-    why: "Holds Friday's, and its own were not captured",
-    from: 'monday_after_epiphany',
-    parts: WHOLE,
-    standIn: SEASON_LENDS,
-    rows: { gospelAntiphon: [1145] },
-  },
-  {
-    hours: DAYTIME_HOURS,
-    ids: afterEpiphany('monday'),
-    why: "Holds Ordinary Time's; Saturday's record is of 7 January",
-    from: 'saturday_after_epiphany',
-    parts: DAYTIME,
-  },
-  {
-    hours: DAYTIME_HOURS,
-    ids: afterEpiphany(
-      'tuesday',
-      'wednesday',
-      'thursday',
-      'friday',
-      'saturday',
-    ),
-    why: "Hold Ordinary Time's, or 7 January's",
-    from: 'epiphany_of_the_lord',
-    parts: DAYTIME,
-    standIn: SEASON_LENDS,
   },
 ];
 
@@ -219,6 +97,10 @@ const EASTER: Mend[] = [
     why: "Saturday's record mixes Monday's Vespers with those of the dead",
     from: 'divine_mercy_sunday',
     standIn: NO_FIRST_VESPERS,
+    rows: {
+      shortReading: 2107,
+      intercessions: [1218, 8171, 8172, 8173, 8174, 8175],
+    },
   },
   {
     hours: ['laudes'],
@@ -286,11 +168,4 @@ const ORDINARY_TIME: Mend[] = [
   },
 ];
 
-export const SEASONAL_MENDS = [
-  ...ADVENT,
-  ...CHRISTMAS,
-  ...EPIPHANY,
-  ...LENT,
-  ...EASTER,
-  ...ORDINARY_TIME,
-];
+export const SEASONAL_MENDS = [...ADVENT, ...LENT, ...EASTER, ...ORDINARY_TIME];

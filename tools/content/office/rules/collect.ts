@@ -17,12 +17,15 @@ function sundayOfWeek(book: Book, week: number | null): Texts {
   return book.proper('laudes', id);
 }
 
-/** The hours that the book gives a collect apart from the day's. */
-function hasOwnCollect(hour: RecordHour, id: string): boolean {
-  return DAYTIME_HOURS.includes(hour)
-    ? id === 'nativity_of_the_lord' || id === 'christmas_time_january_2'
-    : hour === 'vesperae' && id === 'holy_thursday';
-}
+/** The hours that the book gives a collect apart from that of Lauds. */
+const OWN_COLLECTS: Record<string, RecordHour[] | undefined> = {
+  nativity_of_the_lord: ['officium', ...DAYTIME_HOURS, 'vesperae'],
+  stephen_the_first_martyr: ['vesperae'],
+  john_apostle: ['vesperae'],
+  holy_innocents_martyrs: ['vesperae'],
+  christmas_time_january_2: DAYTIME_HOURS,
+  holy_thursday: ['vesperae'],
+};
 
 /**
  * 198-200: a day has one collect, read here from its Lauds, the hour with the
@@ -39,7 +42,10 @@ export function withCollect(
     (day.rank === 'memorial' && DAYTIME_HOURS.includes(hour));
   const id = isWeekdays ? weekdayRecordId(day) : ownRecordId(day);
   const isFromPsalter = isWeekdays && day.season === 'ordinary';
-  if (hasOwnCollect(hour, id) || (isFromPsalter && hour !== 'officium')) {
+  if (
+    OWN_COLLECTS[id]?.includes(hour) ||
+    (isFromPsalter && hour !== 'officium')
+  ) {
     return texts;
   }
   const holder = isFromPsalter

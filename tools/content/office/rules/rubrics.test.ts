@@ -55,6 +55,20 @@ describe('weekdays', () => {
     expect(psalmsIn('ordinary')).toEqual([261, 262, 263]);
   });
 
+  test("63: a Sunday that reads the date's readings says the date's verse", () => {
+    const book = testBook({
+      advent_4_sunday: { verse: ['sunday', 'sunday'] },
+      advent_december_19: SAINT,
+    });
+    const sunday = testDay({
+      id: 'advent_4_sunday',
+      date: '2027-12-19',
+      season: 'advent',
+      dayOfWeek: 0,
+    });
+    expect(weekdayTexts(book, 'officium', sunday).verse).toEqual(SAINT.verse);
+  });
+
   test('116: from 17 December the antiphons follow the weekday', () => {
     const book = testBook({ advent_december_23: SAINT });
     const monday = testDay({

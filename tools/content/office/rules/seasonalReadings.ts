@@ -1,8 +1,7 @@
 import type { CalendarDay } from '../../types';
 import { withoutAlleluia } from '../alleluia';
 import type { Book } from '../book/book';
-import { SEASON_LENDS } from '../book/mend';
-import { asStandIn, overlay, type Texts } from '../book/texts';
+import { overlay, type Texts } from '../book/texts';
 import { wordsOf } from '../markup';
 import { WEEKDAYS, weekdayRecordId } from '../officeIds';
 
@@ -52,7 +51,10 @@ export function withSeasonalReadings(
     verse: psalter,
     hymn: [...psalter, ...SAINTS.map(id => book.proper('officium', id))],
   };
-  return (['hymn', 'verse'] as const).reduce((texts, part) => {
+  // Christmas time's verses go by the day, so no kin has them.
+  const parts: Seasonal[] =
+    day.season === 'christmas' ? ['hymn'] : ['hymn', 'verse'];
+  return parts.reduce((texts, part) => {
     const foreign = new Set(strangers[part].map(day => signature(day, part)));
     const isSeasonal = (candidate: Texts): boolean =>
       candidate[part] !== undefined && !foreign.has(signature(candidate, part));
@@ -60,9 +62,6 @@ export function withSeasonalReadings(
     const kin = kinOf(day)
       .map(id => book.proper('officium', id))
       .find(isSeasonal);
-    // Christmas time's verses go by the day, so its kin's is not the book's.
-    const isExact = part === 'hymn' || day.season !== 'christmas';
-    const lent = kin && !isExact ? asStandIn(kin, SEASON_LENDS) : kin;
-    return overlay(texts, lent ?? {}, [part]);
+    return overlay(texts, kin ?? {}, [part]);
   }, own);
 }

@@ -71,6 +71,13 @@ function withPsalterPsalms(
   return overlay(own, psalter, hasOneAntiphon ? ['psalms'] : PSALMODY);
 }
 
+/** 63: the verse leads into the readings, so a Sunday that reads the date's says its verse too. */
+function readingsOf(book: Book, own: Texts, day: CalendarDay): Texts {
+  const dated = datedRecordId(day);
+  const ofDate = dated ? book.proper('officium', dated) : {};
+  return withSeasonalReadings(book, overlay(own, ofDate, ['verse']), day);
+}
+
 /** The season's own day, whether or not a saint is kept on it. */
 export function weekdayTexts(
   book: Book,
@@ -85,8 +92,7 @@ export function weekdayTexts(
       ? overlay(psalter, own, ['gospelAntiphon'])
       : psalter;
   }
-  const texts =
-    hour === 'officium' ? withSeasonalReadings(book, own, day) : own;
+  const texts = hour === 'officium' ? readingsOf(book, own, day) : own;
   if (hasProperPsalms(hour, day)) return texts;
   return overlay(
     withPsalterPsalms(texts, psalter, day),

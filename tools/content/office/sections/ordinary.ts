@@ -12,7 +12,8 @@ import type { CompileInputs } from '../../types';
 import type { AlleluiaUse } from '../alleluia';
 import { readPage } from '../pages/readPage';
 import { READINGS_MAP } from '../pages/readingsMap';
-import { citationOf, psalmSection } from './psalm';
+import { psalmSection } from './psalm';
+import { withInnerQuotes } from './typeset';
 
 /** The parts that never change from day to day. */
 export interface Ordinary {
@@ -71,7 +72,9 @@ function invitatoryPsalm({ sources, bible }: CompileInputs): BareSection {
     .toArray()
     .map(stanza => $(stanza).text().trim());
   return {
-    ...psalmSection(bible, { heading: title, text: stanzas.join('\n\n') }),
+    ...withInnerQuotes(
+      psalmSection(bible, { heading: title, text: stanzas.join('\n\n') }),
+    ),
     key: 'invitatory',
     heading: 'Invitatorio',
   };
@@ -90,7 +93,7 @@ export function readOrdinary(inputs: CompileInputs): Ordinary {
     return {
       key,
       heading,
-      ...(citation && { source: citationOf(inputs.bible, citation, '') }),
+      ...(citation && { source: inputs.bible.citeLiturgy(citation) }),
       blocks,
     };
   }

@@ -1,4 +1,3 @@
-import { chapterLabel } from '../../../../src/domain/books';
 import { GLORY_BE } from '../../../../src/domain/commonPrayers';
 import type { BareSection } from '../../../../src/types/office';
 import type { Block, Citation } from '../../../../src/types/text';
@@ -6,29 +5,12 @@ import type { CompiledBible } from '../../types';
 import type { PsalmEntry } from '../book/psalmCatalog';
 import { stanzasOf, tidy } from '../markup';
 import { PART_VERSES } from './psalmVerses';
+import { typesetPsalm } from './typeset';
 
 const PSALM = /^Salmo (\d+)(?:, ?(.*))?/;
 const REFRAIN = /^R\.: /;
 
-/** "Rm 11, 33 -36 (cfr.)" as "Cf. Rm 11, 33-36", with the verses that it opens. */
-export function citationOf(
-  bible: CompiledBible,
-  printed: string,
-  text: string,
-): Citation {
-  const bare = printed.replace(/\(cfr?\.?\)/i, '');
-  const reference = tidy(bare)
-    .replace(/ ?- ?/g, '-')
-    .replace(/([.;,])(?=\d)/g, '$1 ')
-    .replace(/^(\d)(?=[A-Z])/, '$1 ')
-    .replace(/(\d) ([a-c])$/, '$1$2');
-  return {
-    label: bare === printed ? reference : `Cf. ${reference}`,
-    passage: bible.citeLiturgy(reference, text).passage,
-  };
-}
-
-/** A psalm with both its numbers and the verses of its part. */
+/** A psalm is cited by the verses of its part. */
 function psalmCitation(
   bible: CompiledBible,
   name: string,
@@ -36,13 +18,9 @@ function psalmCitation(
   text: string,
 ): Citation {
   const [, number, printed] = name.match(PSALM) ?? [];
-  if (!number) return citationOf(bible, name, text);
+  if (!number) return bible.citeLiturgy(name, text);
   const verses = PART_VERSES.get(id) ?? printed;
-  const tail = verses ? `, ${verses}` : '';
-  return {
-    label: `Salmo ${chapterLabel('PSA', Number(number))}${tail}`,
-    passage: bible.citeLiturgy(`Sal ${number}${tail}`).passage,
-  };
+  return bible.citeLiturgy(`Sal ${number}${verses ? `, ${verses}` : ''}`);
 }
 
 function stanzasWithRefrains(text: string): Block[] {
@@ -72,7 +50,7 @@ export function psalmSection(
       ...(title.length
         ? [{ kind: 'title', text: title.join(': ') } as const]
         : []),
-      ...stanzasWithRefrains(body),
+      ...stanzasWithRefrains(typesetPsalm(tidy(body))),
     ],
     ...(gloria === undefined && { hasOwnDoxology: true }),
   };

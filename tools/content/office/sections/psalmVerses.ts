@@ -1,3 +1,5 @@
+import { HALVED_PSALM } from '../book/psalmCatalog';
+
 /**
  * The verses of each divided psalm's parts, which the source numbers only I, II, III. By the
  * id of the first part's text; the others' ids follow it. Psalms 9 and 113 count straight through.
@@ -24,6 +26,7 @@ const DIVISIONS: Record<number, string[]> = {
   10775: ['1-11', '12-19'], 11027: ['1-13'], 11036: ['13-21'], 11042: ['10-26'],
   11047: ['2-13', '14-21'], 11057: ['9-26'], 11059: ['1-6'], 11077: ['1-6', '7-14'],
   11090: ['1-8'], 11209: ['1-12', '13-18. 23-24'], 11257: ['1-8', '9-15'],
+  [HALVED_PSALM]: ['1-14', '15-22'],
 };
 
 export const PART_VERSES = new Map(

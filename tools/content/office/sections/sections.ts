@@ -9,13 +9,13 @@ import { memoised } from '../../memoised';
 import { concluded } from '../rules/collect';
 import { hymnSection } from './hymn';
 import { marianSection, openingSection } from './ordinary';
-import { citationOf, psalmSection } from './psalm';
+import { psalmSection } from './psalm';
 import {
   intercessionsSection,
   responsorySection,
   verseSection,
 } from './spoken';
-import { reworded, typeset } from './typeset';
+import { reworded, typeset, withInnerQuotes } from './typeset';
 
 /** Turns texts into proofread sections, each only once however many days say it. */
 export interface Sections {
@@ -54,7 +54,10 @@ export function createSections(
     make: (...inputs: Inputs) => BareSection,
     keyOf?: (...inputs: Inputs) => string,
   ): ((...inputs: Inputs) => BareSection) =>
-    memoised((...inputs) => reworded(make(...inputs), proofread), keyOf);
+    memoised(
+      (...inputs) => withInnerQuotes(reworded(make(...inputs), proofread)),
+      keyOf,
+    );
   const hymn = made(hymnSection);
   const intercessions = made(intercessionsSection, (texts, saint) =>
     [...Object.values(texts), saint].join(),
@@ -77,7 +80,7 @@ export function createSections(
     shortReading: made((citation, text) => ({
       key: 'shortReading',
       heading: 'Lectura breve',
-      source: citationOf(bible, citation, text),
+      source: bible.citeLiturgy(citation, text),
       blocks: paragraph(text),
     })),
     responsory: made(responsorySection),

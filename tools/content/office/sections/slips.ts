@@ -38,6 +38,7 @@ const ACCENTS: Slip[] = [
   ['hacia tí', 'hacia ti'],
   ['lagrimas', 'lágrimas'],
   ['que nos envío', 'que nos envió'],
+  ['Dios envío', 'Dios envió'],
   ['dáis', 'dais'],
   ['¡Que bueno', '¡Qué bueno'],
   ['¡Que hermosos', '¡Qué hermosos'],
@@ -52,6 +53,17 @@ const ACCENTS: Slip[] = [
   ['de aquélla de', 'de aquella de'],
   ['Esta es la cruz', 'Ésta es la cruz'],
   ['Tú Señor', 'Tú, Señor'],
+  ['ni uno sólo', 'ni uno solo'],
+  ['El les concedió', 'Él les concedió'],
+  ['frente a El', 'frente a él'],
+  ['más ellos', 'mas ellos'],
+  ['tu agarras', 'tú agarras'],
+  ['tú sólo, Señor', 'tú solo, Señor'],
+  ['hacer de mi?', 'hacer de mí?'],
+  ['de dónde claro', 'de donde claro'],
+  ['que aún los', 'que aun los'],
+  ['Y aún éste', 'Y aun éste'],
+  ['Mira como amo', 'Mira cómo amo'],
 ];
 
 /** A letter mistyped, dropped or doubled. */
@@ -70,6 +82,30 @@ const MISTYPED: Slip[] = [
   ['Aleluya, Aleluya', 'Aleluya, aleluya'],
   ['revelado, Aleluya. Aleluya.', 'revelado. Aleluya, aleluya.'],
   ['Aleluya. Aleluya.', 'Aleluya, aleluya.'],
+];
+
+/** A wrong word in a psalm, told by the verse in our Bible and in another edition, or in a hymn, by its sense. */
+const MISREAD: Slip[] = [
+  ['de mis inquietudes', 'de mis iniquidades'],
+  ['florezcan la justicia', 'florezca la justicia'],
+  ['que dominen de mar', 'que domine de mar'],
+  ['tiempo de hambres', 'tiempo de hambre'],
+  ['me voy callar', 'me voy a callar'],
+  ['la noche con el resplandor', 'de noche con el resplandor'],
+  ['Dios los oyó y se', 'Dios lo oyó y se'],
+  ['por generación sin', 'por generaciones sin'],
+  ['que habían deportado', 'que los habían deportado'],
+  ['Ofrecedle sacrificios de', 'Ofrézcanle sacrificios de'],
+  ['y contad con entusiasmo', 'y cuenten con entusiasmo'],
+  ['eterno que engendras', 'eterno engendras'],
+  ['o al traerte', 'o el traerte'],
+  ['o al traerme', 'o el traerme'],
+  ['Prenda son', 'Prendas son'],
+  ['amor al muerto', 'amor el muerto'],
+  ['también loarte', 'tan bien loarte'],
+  ['y al él', 'y a él'],
+  ['pies, mano y costado', 'pies, manos y costado'],
+  ['quien fuegos nos', 'quien con fuegos nos'],
 ];
 
 /** A capital lost or strayed. */
@@ -96,6 +132,18 @@ const CAPITALS: Slip[] = [
   ['días de pascua', 'días de Pascua'],
   ['con Espíritu firme', 'con espíritu firme'],
   ['Dios Todopoderoso', 'Dios todopoderoso'],
+  ['los Egipcios', 'los egipcios'],
+  ['el Señor de pueblos', 'el señor de pueblos'],
+  ['«le he podido', '«Le he podido'],
+  ['«vigilaré', '«Vigilaré'],
+  ['«la lengua es', '«La lengua es'],
+  ['«los reyes, los', '«Los reyes, los'],
+  ['«¿quién lo', '«¿Quién lo'],
+  ['«¿podrá Dios', '«¿Podrá Dios'],
+  ['líbrame a mí de la', 'Líbrame a mí de la'],
+  ['a pesar de mis gritos', 'A pesar de mis gritos'],
+  ['El padre ya os', 'El Padre ya os'],
+  ['Pero, ¿Qué mucho', 'Pero ¿qué mucho'],
 ];
 
 /** Punctuation that changes how the words are said. */
@@ -149,7 +197,25 @@ const PUNCTUATION: Slip[] = [
     "'Pueblo santo', 'Redimidos del Señor'",
     '“Pueblo santo”, “Redimidos del Señor”',
   ],
+  ['«¿Dónde está su Dios»?', '«Dónde está su Dios»?'],
+  ['«No hay Dios»', '«No hay Dios.»'],
+  ['Retrocedan avergonzados,', 'Retrocedan avergonzados'],
+  ['fuego voraz.', 'fuego voraz,'],
+  ['escucha mi apelación', 'escucha mi apelación,'],
+  ['misericordia lo acompañarán', 'misericordia lo acompañarán,'],
+  ['sois mi cosecha,', 'sois mi cosecha.'],
+  ['es compañía.', 'es compañía,'],
+  ['veces caído;', 'veces caído,'],
+  ['Invoquemos hermanos', 'Invoquemos, hermanos'],
+  ['«no compadecidos» ahora', '«no compadecidos», ahora'],
+  ['de tu Hijo hiciste que se oyera', 'de tu Hijo, hiciste que se oyera'],
   ['de la gloria escúchanos', 'de la gloria, escúchanos'],
 ];
 
-export const SLIPS = [...ACCENTS, ...MISTYPED, ...CAPITALS, ...PUNCTUATION];
+export const SLIPS = [
+  ...ACCENTS,
+  ...MISTYPED,
+  ...MISREAD,
+  ...CAPITALS,
+  ...PUNCTUATION,
+];

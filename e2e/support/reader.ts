@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { seriousViolations } from './audits';
 import { button, expect, heading } from './test';
 
 export const shown = (page, testId) =>
@@ -85,10 +85,5 @@ export const expectLastRead = (page, id) =>
     .toBe(id);
 
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(
-    violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-  ).toEqual([]);
+  expect(await seriousViolations(page)).toEqual([]);
 }

@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { createContentRepository } from '../services/content/contentRepository';
 import { folderShardSource } from '../services/content/folderShardSource';
 
-export const SAMPLE_PACK = '.cache/sample-pack';
+const SAMPLE_PACK = '.cache/sample-pack';
 export const FULL_PACK = 'pack';
 
 export const sampleContent = () =>

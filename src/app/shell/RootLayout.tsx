@@ -1,5 +1,5 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -38,13 +38,15 @@ export default function RootLayout(): ReactElement | null {
 }
 
 function Navigator(): ReactElement {
-  useSystemChrome();
+  const navigatorTheme = useSystemChrome();
   useEffect(() => SplashScreen.hide(), []);
   return (
     <GestureHandlerRootView style={useStyles().root}>
       <StatusBar style={useScheme() === 'dark' ? 'light' : 'dark'} />
       <SampleFrame>
-        <Stack screenOptions={useStackOptions()} />
+        <ThemeProvider value={navigatorTheme}>
+          <Stack screenOptions={useStackOptions()} />
+        </ThemeProvider>
       </SampleFrame>
       <ToastHost />
     </GestureHandlerRootView>

@@ -11,8 +11,8 @@ import { useLiturgicalDay } from '../../hooks/useLiturgicalDay';
 import { useScreenDate } from '../../hooks/useScreenDate';
 import { themedStyles } from '../../hooks/useTheme';
 import { space } from '../../theme/tokens';
+import { GoOnReadingCard } from '../bible/GoOnReadingCard';
 import { DayCards } from './DayCards';
-import { GoOnReadingCard } from './GoOnReadingCard';
 import { Tiles } from './Tiles';
 import { TodayHeader } from './TodayHeader';
 

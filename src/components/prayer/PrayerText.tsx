@@ -24,14 +24,11 @@ interface PrayerTextProps extends Partial<
 
 const typeOf = (row: PrayerRow): string =>
   row.type === 'head' ? 'head' : row.block.kind;
-const ignore = (): void => {};
 
 /** The sections of an hour or a Mass as one continuous page. */
 export function PrayerText({
   page,
   above,
-  initialIndex = 0,
-  onPlaceChange = ignore,
   ...list
 }: PrayerTextProps): ReactElement {
   const { sections, rows, choices, chooseNext } = page;
@@ -62,8 +59,6 @@ export function PrayerText({
       items={rows}
       renderItem={renderRow}
       itemType={typeOf}
-      initialIndex={initialIndex}
-      onPlaceChange={onPlaceChange}
     />
   );
 }

@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonWords } from '../../constants/words/common';
 import { themedStyles } from '../../hooks/useTheme';
 import { corner, space } from '../../theme/tokens';
 import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
 import { UiText } from './UiText';
 
 interface DialogProps {
@@ -23,14 +24,7 @@ export function Dialog({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <View
         style={[
           styles.scrim,
@@ -55,7 +49,7 @@ export function Dialog({
           onPress={onClose}
         />
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

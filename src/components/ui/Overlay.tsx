@@ -3,6 +3,8 @@ import { Modal } from 'react-native';
 
 interface OverlayProps {
   label: string;
+  /** Another overlay stands on top of this one. */
+  isCovered?: boolean;
   onShow?: () => void;
   /** The Android button, or Escape. */
   onClose: () => void;
@@ -12,6 +14,7 @@ interface OverlayProps {
 /** Covers the whole window, in any orientation, for as long as it is mounted, and takes a screen reader's focus. */
 export function Overlay({
   label,
+  isCovered,
   onClose,
   ...props
 }: OverlayProps): ReactElement {
@@ -23,6 +26,7 @@ export function Overlay({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onClose}
     />
   );

@@ -12,6 +12,7 @@ export const bibleWords = {
     psalms: (count: number): string => counted(count, 'salmo'),
     psalmNumbers: 'Entre paréntesis, la numeración hebrea.',
     goOn: 'Seguir leyendo',
+    start: 'Empezar a leer la Biblia',
     none: 'Ningún libro tiene ese nombre.',
     searchFor: (query: string): string => `Buscar «${query}» en el texto`,
     goTo: (label: string): string => `Ir a ${label}`,

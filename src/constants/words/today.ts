@@ -1,7 +1,5 @@
 export const todayWords = {
   settings: 'Ajustes',
-  goOnReading: 'Seguir leyendo',
-  startReading: 'Empezar a leer la Biblia',
   dailyVerse: 'Versículo del día',
   saints: 'Santos del día',
   noSaints: 'Hoy no se conmemora ningún santo',

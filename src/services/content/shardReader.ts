@@ -6,12 +6,6 @@ export interface ShardReader {
   read<Shard>(name: string): Promise<Shard>;
 }
 
-export class ShardError extends Error {
-  constructor(name: string, cause: unknown) {
-    super(`Content shard "${name}" cannot be read`, { cause });
-  }
-}
-
 /** Characters of JSON kept parsed: several offices and books, never the whole pack. */
 const CACHE_BUDGET = 3_000_000;
 
@@ -50,7 +44,7 @@ export function createShardReader(
         })
         .catch((cause: unknown) => {
           entries.delete(name);
-          throw new ShardError(name, cause);
+          throw new Error(`Content shard "${name}" cannot be read`, { cause });
         }),
     };
     return entry;

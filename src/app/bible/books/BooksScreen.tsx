@@ -20,8 +20,8 @@ import { links } from '../../../navigation/links';
 import { space } from '../../../theme/tokens';
 import type { Book } from '../../../types/bible';
 import { openSoleChoice, ReferenceChoices } from '../ReferenceChoices';
+import { GoOnReadingCard } from '../GoOnReadingCard';
 import { BookRow } from './BookRow';
-import { GoOnCard } from './GoOnCard';
 
 const words = bibleWords.books;
 const TESTAMENTS = (['OT', 'NT'] as const).map(value => ({
@@ -93,11 +93,7 @@ function BookFinder({ books }: { books: Book[] }): ReactElement {
           />
         )}
         header={
-          query ? (
-            <ReferenceChoices lookup={lookup} />
-          ) : (
-            <GoOnCard books={books} />
-          )
+          query ? <ReferenceChoices lookup={lookup} /> : <GoOnReadingCard />
         }
         footer={
           query && !isReference ? (

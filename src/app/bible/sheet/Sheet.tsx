@@ -25,13 +25,19 @@ const OPENING = { duration: 220 };
 
 interface SheetProps {
   title: string;
+  isCovered: boolean;
   /** Keep it stable, or the title is mounted again. */
   onClose: () => void;
   children: ReactNode;
 }
 
 /** A titled bottom sheet, shown for as long as it is mounted. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  title,
+  isCovered,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
@@ -55,7 +61,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     [styles, title, onClose],
   );
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} isCovered={isCovered} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
         <BottomSheet
           snapPoints={[

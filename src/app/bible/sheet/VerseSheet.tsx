@@ -58,7 +58,7 @@ export function VerseSheet({
   }
 
   return (
-    <Sheet title={label} onClose={onClose}>
+    <Sheet title={label} isCovered={isWriting} onClose={onClose}>
       <BookText scale={0.94}>{text}</BookText>
       <View style={styles.actions}>
         <SheetAction

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { Card } from '../../components/ui/Card';
-import { todayWords as words } from '../../constants/words/today';
+import { bibleWords } from '../../constants/words/bible';
 import { passageLabel } from '../../domain/passage';
 import { chapterIdOf } from '../../domain/verseId';
 import { useBooks } from '../../hooks/bible/useBibleContent';
@@ -18,7 +18,7 @@ export function GoOnReadingCard(): ReactElement {
   return (
     <Card
       glyph={BookOpen}
-      title={lastRead ? words.goOnReading : words.startReading}
+      title={lastRead ? bibleWords.books.goOn : bibleWords.books.start}
       // A blank line holds the card's height until the books are read.
       detail={books ? passageLabel(verseId, books) : ' '}
       // The chapter's address resumes at the last verse read, without marking it.

@@ -4,7 +4,7 @@ import { addressOf } from '../../../src/domain/verseId';
 import type { FootnoteShard } from '../../../src/services/content/bibleShards';
 import type { PassageId, Verse, VerseId } from '../../../src/types/bible';
 import type { BiblePart, Sources } from '../types';
-import { liturgicalPassages } from './citeLiturgy';
+import { createLiturgyCiter } from './citeLiturgy';
 import { correct, readCorrections } from './corrections';
 import { describeBooks } from './describeBooks';
 import { richTextOf } from './inlineText';
@@ -12,7 +12,6 @@ import { layOut } from './layOut';
 import { linkFootnote } from './linkFootnote';
 import { moveHeadings } from './moveHeadings';
 import { packBible } from './packBible';
-import { createPassagePicker } from './pickByWords';
 import { sampleChapters } from './sampleChapters';
 import { readSwordModule, type SourceChapter } from './swordModule';
 
@@ -25,7 +24,6 @@ function assemble(source: SourceChapter[]): BiblePart {
   );
   const versesOf = (passage: PassageId): Verse[] =>
     verseIdsOf(passage, books).map(id => verses.get(id)!);
-  const pickByWords = createPassagePicker(versesOf);
 
   const footnoteCitations = new Map<VerseId, PassageId[]>();
   const footnotes: FootnoteShard = laidOut.map(({ notes }) =>
@@ -59,14 +57,7 @@ function assemble(source: SourceChapter[]): BiblePart {
           passage: found.status === 'found' ? found.choices[0].passage : null,
         };
       },
-      citeLiturgy(label, text) {
-        const passages = liturgicalPassages(label, books);
-        const passage =
-          text && passages.length > 1
-            ? pickByWords(passages, text)
-            : passages[0];
-        return { label, passage: passage ?? null };
-      },
+      citeLiturgy: createLiturgyCiter(books, versesOf),
     },
   };
 }

@@ -1,4 +1,3 @@
-import { createLiturgyCiter } from '../bible/citeLiturgy';
 import { memoised } from '../memoised';
 import type {
   CalendarDay,
@@ -34,9 +33,8 @@ function packMass(
 export function compileMass({ sources, bible, days }: CompileInputs): MassPart {
   const book = openBook(sources);
   const unresolved = new Set<string>();
-  const citeLiturgy = createLiturgyCiter(bible.books, bible.versesOf);
   const cite = memoised((reference: string, text?: string) => {
-    const citation = citeLiturgy(reference, text);
+    const citation = bible.citeLiturgy(reference, text);
     if (!citation.passage) unresolved.add(reference);
     return citation;
   });

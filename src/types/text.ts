@@ -62,7 +62,7 @@ export interface Alternative {
 /** A headed part of an hour or a Mass, with every word written out in the order said. */
 export interface PrayerSection<Key extends string = string> {
   key: Key;
-  /** "Himno", "Primera lectura", "Salmo 62 (63), 2-9"… */
+  /** "Himno", "Primera lectura", "Salmo 62 (63),2-9"… */
   heading: string;
   /** The line under the heading: a biblical citation, or a second reading's author and work. */
   source?: Citation | string;

@@ -1,4 +1,3 @@
-import { createLiturgyCiter } from '../bible/citeLiturgy';
 import type { CompileInputs, OfficePart } from '../types';
 import { MENDS, openBook } from './book/book';
 import { complineTexts } from './book/complineTexts';
@@ -18,13 +17,8 @@ import { SLIPS } from './sections/slips';
 
 export { sampleOffice } from './sample';
 
-export function compileOffice(given: CompileInputs): OfficePart {
-  const { sources, days } = given;
-  const bible = {
-    ...given.bible,
-    citeLiturgy: createLiturgyCiter(given.bible.books, given.bible.versesOf),
-  };
-  const inputs = { ...given, bible };
+export function compileOffice(inputs: CompileInputs): OfficePart {
+  const { sources, bible, days } = inputs;
   const catalog = psalmCatalog(officeRecords(sources));
   const library: Library = {
     book: openBook(sources, catalog),

@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: space.lg,
   },
-  heading: { flexShrink: 1, paddingVertical: space.xs },
+  heading: { flexShrink: 1, maxWidth: '100%', paddingVertical: space.xs },
 });

@@ -1,5 +1,4 @@
 import type { OfficeSection } from '../../../../src/types/office';
-import { createLiturgyCiter } from '../../bible/citeLiturgy';
 import { memoised } from '../../memoised';
 import type { CalendarDay, CompileInputs } from '../../types';
 import { alleluiaUse, type AlleluiaUse } from '../alleluia';
@@ -34,10 +33,7 @@ export function createLongReadings({
 }: CompileInputs): LongReadings {
   const proofreader = createProofreader(Object.values(SLIPS).flat());
   const library: Library = {
-    bible: {
-      ...bible,
-      citeLiturgy: createLiturgyCiter(bible.books, bible.versesOf),
-    },
+    bible,
     records: officeRecords(sources),
     oldTexts: readOldTexts(sources),
     page: memoised((path: string) => readPage(sources, path)),

@@ -486,6 +486,7 @@ export const SLIPS: Record<string, [wrong: string, right: string][]> = {
     ['perdón después del desierto', 'perdón después del destierro'],
   ],
   'a small word lost or added, which grammar or a twin text restores': [
+    ['amamantaron Señor', 'amamantaron al Señor'],
     ['despreciando a la ignominia', 'despreciando la ignominia'],
     ['el Señor nos leyes', 'el Señor nos da leyes'],
     ['Prescribe estas y', 'Prescribe estas cosas y'],
@@ -504,6 +505,11 @@ export const SLIPS: Record<string, [wrong: string, right: string][]> = {
       'un sacerdocio real, una nación consagrada',
     ],
     ['de holocaustos y de carneros', 'de holocaustos de carneros'],
+  ],
+  'a word that turns the sense, which the argument around it restores': [
+    ['religiosa puede ser ejercida', 'religiosa no puede ser ejercida'],
+    ['amor al juicio futuro', 'temor al juicio futuro'],
+    ['Ciertamente a la paz', 'Ciertamente a la cruz'],
   ],
   'a paragraph too long to read in one piece': [
     ['redención de todos. Él afirma', 'redención de todos.\nÉl afirma'],

@@ -9,6 +9,13 @@ const SCANNING_SLIPS: Correction[] = [
   ['2023/nov/02/laudes', '1Ts 4, 13', '1Ts 4, 14'],
   ['2023/nov/02/tercia', 'ESTA CERCA', 'ESTÁ CERCA'],
   ['2025/ago/03/completas', 'se tú nuestro', 'sé tú nuestro'],
+  [
+    '2025/ago/03/completas',
+    'ante todos los pueblos',
+    'ante todos los pueblos:',
+  ],
+  // The liturgy does not pronounce the Name, and the psalter's own copy of this canticle has it so.
+  ['2026/abr/05/oficio', 'Yahvé', 'El Señor'],
 ];
 
 /** A correction that no longer matches fails the build. */

@@ -66,5 +66,7 @@ test('each hour closes in its own way', () => {
 test('another hymn is offered by its first line', () => {
   const others = [step('hymn', [stanza('Otro himno,')]).section];
   const [hymn] = writeOut('lauds', [step('hymn', [], { others })]);
-  expect(hymn.alternatives?.map(({ label }) => label)).toEqual(['Otro himno']);
+  expect(hymn.alternatives?.map(({ label }) => label)).toEqual([
+    'O bien: Otro himno',
+  ]);
 });

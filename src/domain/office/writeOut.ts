@@ -108,7 +108,7 @@ function blocksOf({ section, antiphon }: HourStep, hour: Hour): Block[] {
 function alternativeOf({ key, heading, blocks }: BareSection): Alternative {
   const [firstLine] = blocksText(blocks).split('\n');
   return key === 'hymn'
-    ? { label: firstLine.replace(/[,;:.]$/, ''), blocks }
+    ? { label: `O bien: ${firstLine.replace(/[,;:.]$/, '')}`, blocks }
     : { label: heading, source: null, blocks };
 }
 

@@ -11,6 +11,7 @@ test.each([
   ['Ven, oh Yahvé.', 'Ven, oh Señor.'],
   ['Yahvé, tú lo sabes.', 'Señor, tú lo sabes.'],
   ['Yahvé, tu Dios, lo sabe.', 'El Señor, tu Dios, lo sabe.'],
+  ['Yahvé, tu Dios, te guía.', 'El Señor, tu Dios, te guía.'],
   ['Yo, Yahvé, lo sé.', 'Yo, el Señor, lo sé.'],
   ['Lo hizo Yahvé Dios.', 'Lo hizo el Señor Dios.'],
   ['Habla el Señor Yahvé.', 'Habla el Señor Dios.'],

@@ -9,7 +9,11 @@ function isCalledUpon(before: string, after: string): boolean {
   if (/(?:\b[Oo]h,?|\b[Aa][hy],?) $/.test(before)) return true;
   if (!/^(?:[,;.:!?]| Dios\b| de los ejércitos[,!]|$)/.test(after))
     return false;
-  if (/^, (?:el |nuestro |Dios de Israel, (?:dice|ha))/.test(after))
+  if (
+    /^, (?:el |nuestro |tu Dios|Dios tuyo|Dios de Israel, (?:dice|ha))/.test(
+      after,
+    )
+  )
     return false;
   if (before.endsWith('¡')) return /^[,!]/.test(after);
   if (before.endsWith(', ')) {

@@ -7,6 +7,7 @@ import {
   sentenceCase,
   splitCitation,
 } from './heading';
+import { linkCitations } from './linkCitations';
 import { oldTextFor, type OldText } from './oldTexts';
 import { paragraphsOf } from './prose';
 import { pageResponsory } from './responsory';
@@ -44,7 +45,9 @@ function readingOf(
     source: library.mend(heading.source),
     blocks: [
       { kind: 'title', text: library.mend(heading.title) },
-      ...paragraphsOf(library.mend(text)),
+      ...paragraphsOf(library.mend(text)).map(block =>
+        linkCitations(library.bible, block),
+      ),
     ],
   };
 }

@@ -1,9 +1,9 @@
-import { hebrewPsalmNumbers } from '../../../../src/domain/psalmNumbers';
 import { blocksText } from '../../../../src/domain/richText';
 import type { OfficeSection } from '../../../../src/types/office';
 import type { Block } from '../../../../src/types/text';
 import type { PageSection } from '../pages/readPage';
 import { READINGS_MAP } from '../pages/readingsMap';
+import { concluded } from '../rules/collect';
 import { sentenceCase } from './heading';
 import { paragraphsOf } from './prose';
 import type { Library } from './types';
@@ -40,12 +40,9 @@ function psalm({ bible }: Library, section: PageSection): OfficeSection {
     label: 'Ant.',
     text: section.antiphon!,
   };
-  const number = Number(section.citation!.match(/^Salmo (\d+)/)?.[1]);
   return {
     key: 'psalm',
-    heading: number
-      ? `Salmo ${number} (${hebrewPsalmNumbers(number)[0]})`
-      : 'Cántico',
+    heading: section.citation!.startsWith('Salmo') ? 'Salmo' : 'Cántico',
     source: bible.citeLiturgy(section.citation!, blocksText(section.blocks)),
     blocks: [antiphon, ...section.blocks, antiphon],
   };
@@ -56,7 +53,10 @@ function prayer({ blocks }: PageSection): OfficeSection {
   return {
     key: 'responsory',
     heading: 'Oración',
-    blocks: [...blocks, { kind: 'response', text: 'Amén.' }],
+    blocks: [
+      { kind: 'paragraph', text: concluded(blocksText(blocks), 'long') },
+      { kind: 'response', text: 'Amén.' },
+    ],
   };
 }
 

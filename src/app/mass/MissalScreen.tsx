@@ -49,12 +49,10 @@ function ReadingsSummary({ readings }: { readings: Reading[] }): ReactElement {
     >
       {readings
         .filter(({ key, source }) => source && key !== 'acclamation')
-        .map(({ heading, source }, index) => (
-          <UiText
-            key={index}
-            variant="small"
-            tone="muted"
-          >{`${heading}: ${source?.label}`}</UiText>
+        .map(({ key, heading, source }, index) => (
+          <UiText key={index} variant="small" tone="muted">
+            {key === 'psalm' ? source?.label : `${heading}: ${source?.label}`}
+          </UiText>
         ))}
     </Card>
   );

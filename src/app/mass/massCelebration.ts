@@ -1,7 +1,7 @@
 import type { LiturgicalDay } from '../../types/calendar';
 import type { MissalDay } from '../../types/mass';
 
-/** Only the Lord's Supper and the Vigil have a name of their own: both white, and of the Triduum. */
+/** Only the Triduum's three liturgies have a name of their own. Good Friday's is red, and the two Masses white. */
 export function massCelebration(
   day: LiturgicalDay,
   missal: MissalDay | null | undefined,
@@ -10,7 +10,7 @@ export function massCelebration(
   return {
     ...day,
     title: missal.title,
-    colour: 'white',
+    colour: day.colour === 'red' ? 'red' : 'white',
     season: 'triduum',
     week: null,
   };

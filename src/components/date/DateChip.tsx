@@ -40,9 +40,9 @@ export function DateChip({ isOnBrand }: { isOnBrand?: boolean }): ReactElement {
         </UiText>
       </Touchable>
       {!isToday && (
-        <Touchable aria-label={words.backToToday} onPress={chooseToday}>
-          <UiText {...text} style={styles.today}>
-            {words.today}
+        <Touchable onPress={chooseToday} style={styles.back}>
+          <UiText {...text} variant="caption" style={styles.today}>
+            {words.backToToday}
           </UiText>
         </Touchable>
       )}
@@ -68,6 +68,7 @@ const useStyles = themedStyles(palette =>
       borderColor: `${palette.onBrand}80`,
     },
     label: { flexShrink: 1 },
+    back: { maxWidth: size.target + space.xl, paddingLeft: space.sm },
     today: { textAlign: 'center', textDecorationLine: 'underline' },
   }),
 );

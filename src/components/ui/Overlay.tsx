@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 
 interface OverlayProps {
   label: string;
@@ -26,7 +26,8 @@ export function Overlay({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={label}
-      aria-hidden={isCovered}
+      // A browser keeps the covered one in the page; on a phone the top one is its child.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onClose}
     />
   );

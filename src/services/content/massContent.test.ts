@@ -166,4 +166,15 @@ describeFullContent('the Mass of the real pack', () => {
       expect(size).toBeLessThanOrEqual(400_000);
     }
   });
+
+  test('an alternative links to its own verses', async () => {
+    const { sections } = await mass('2027-01-24');
+    const { source, alternatives } = sections.find(
+      ({ key }) => key === 'communionAntiphon',
+    );
+    expect([source.passage, alternatives[0].source.passage]).toEqual([
+      'PSA.33.6',
+      'JHN.8.12',
+    ]);
+  });
 });

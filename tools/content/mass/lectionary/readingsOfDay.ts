@@ -66,6 +66,7 @@ export function readingsOfDay(
     const [chosen, ...others] = choice.map(printed => write(printed, isLent));
     const alternatives = others.map(other => ({
       label: alternativeLabel(other, chosen, versesOf),
+      source: other.source ?? null,
       blocks: other.blocks,
     }));
     return {

@@ -56,6 +56,9 @@ export function massOfDay(
     const [{ citation, blocks }, ...others] = textsOf(book, day, key);
     const alternatives = others.map(other => ({
       label: 'O bien',
+      source: other.citation
+        ? cite(other.citation, blocksText(other.blocks))
+        : null,
       blocks: other.blocks,
     }));
     return {

@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ReadingList } from '../../components/layout/ReadingList';
 import { Card } from '../../components/ui/Card';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { foldText } from '../../domain/foldText';
-import { useListPadding } from '../../hooks/useListPadding';
 import { links } from '../../navigation/links';
 import { space } from '../../theme/tokens';
 import type { DictionaryTerm } from '../../types/dictionary';
@@ -20,7 +19,7 @@ function withLetters(terms: DictionaryTerm[]): Row[] {
   );
 }
 
-function renderRow({ item }: { item: Row }): ReactElement {
+function renderRow(item: Row): ReactElement {
   return (
     <View style={styles.row}>
       {typeof item === 'string' ? (
@@ -47,14 +46,10 @@ export function TermList({ terms, hasLetters }: TermListProps): ReactElement {
     [terms, hasLetters],
   );
   return (
-    <FlashList<Row>
-      data={rows}
+    <ReadingList
+      items={rows}
       renderItem={renderRow}
-      keyExtractor={row => (typeof row === 'string' ? row : row.id)}
-      getItemType={row => typeof row}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ ...useListPadding(), paddingTop: space.xs }}
+      itemType={row => typeof row}
     />
   );
 }

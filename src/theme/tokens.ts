@@ -8,6 +8,8 @@ export const size = {
   icon: 22,
   smallIcon: 18,
   largeIcon: 40,
+  /** How far a line of verse's run-over is indented. */
+  hang: 20,
   /** On a tablet, lines stop growing here. */
   column: 720,
 } as const;

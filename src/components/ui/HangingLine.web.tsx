@@ -1,20 +1,15 @@
 import type { ReactElement } from 'react';
+import { size } from '../../theme/tokens';
+import type { RichText } from '../../types/text';
 import { BookText } from './BookText';
-import { HANG, type HangingLineProps } from './hangingLineProps';
 import { Spans } from './Spans';
 
-const hanging = { paddingLeft: HANG, textIndent: `-${HANG}px` };
+const hanging = { paddingLeft: size.hang, textIndent: `-${size.hang}px` };
 
-export function HangingLine({
-  text,
-  lead,
-  trail,
-}: HangingLineProps): ReactElement {
+export function HangingLine({ text }: { text: RichText }): ReactElement {
   return (
     <BookText style={hanging}>
-      {lead}
       <Spans text={text} />
-      {trail}
     </BookText>
   );
 }

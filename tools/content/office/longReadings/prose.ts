@@ -9,7 +9,7 @@ const BEFORE_OPENING = /^$|[\s(¡¿—]/;
  * Gives quotations the Spanish marks by depth: «…“…‘…’…”…». It drops a closing
  * mark that nothing opened, and closes what is left open when a passage is cut.
  */
-export function nestQuotes(text: string): string {
+function nestQuotes(text: string): string {
   const open: string[] = [];
   let openedAt = -2;
   const pairAt = (depth: number): string => QUOTE_PAIRS[depth % 3];

@@ -23,7 +23,7 @@ function labelledBlock(line: string): Block | undefined {
 }
 
 /** Runs of lines, parted by blank ones. */
-export function groupsOf(lines: string[]): string[][] {
+function groupsOf(lines: string[]): string[][] {
   return lines
     .join('\n')
     .trim()

@@ -3,9 +3,12 @@ import { sessionSchema } from '../services/rosary/rosarySchema';
 import { deviceStorage } from '../services/storage/deviceStorage';
 import news from '../test/storedFormat1/news.json';
 import pastRosary from '../test/storedFormat1/pastRosary.json';
+import prayerPlaces from '../test/storedFormat1/prayerPlaces.json';
 import rosary from '../test/storedFormat1/rosary.json';
 import settings from '../test/storedFormat1/settings.json';
+import { useDateStore } from './dateStore';
 import { refreshNews, useNewsCache } from './newsStore';
+import { loadPrayerPlaces, prayerPlaceOf } from './prayerPlaceStore';
 import { loadRosary, useRosaryStore } from './rosaryStore';
 import { loadSettings, useSettings } from './settingsStore';
 
@@ -21,6 +24,15 @@ test('opens the settings of format 1', async () => {
   await store('settings', settings);
   await loadSettings();
   expect(useSettings.getState()).toMatchObject(settings.data);
+});
+
+test('opens the places in the office of format 1', async () => {
+  await store('prayerPlaces', prayerPlaces);
+  await loadPrayerPlaces();
+  useDateStore.setState({ today: '2027-01-06' });
+  expect(
+    prayerPlaceOf({ date: '2027-01-06', calendar: 'es' }, 'hybrid'),
+  ).toEqual({ row: 57, choices: { 1: 1 } });
 });
 
 test('opens the rosaries of format 1', async () => {

@@ -25,6 +25,15 @@ export function weekdayOf(date: CivilDate): number {
   return parse(date).day();
 }
 
+export function dayOfMonth(date: CivilDate): number {
+  return Number(date.slice(8));
+}
+
+/** "12-25", which sorts as the year runs. */
+export function monthDayOf(date: CivilDate): string {
+  return date.slice(5);
+}
+
 /** 1 is the first of January. */
 export function dayOfYear(date: CivilDate): number {
   return parse(date).dayOfYear();

@@ -12,6 +12,7 @@ import type { ReadingListHandle } from '../../components/layout/ReadingList';
 import { PrayerText } from '../../components/prayer/PrayerText';
 import { Button } from '../../components/ui/Button';
 import { officeWords as words } from '../../constants/words/office';
+import { keepsOwnEvening } from '../../domain/office/evening';
 import { usePrayerRows } from '../../hooks/usePrayerRows';
 import { goBack } from '../../navigation/links';
 import { prayerPlaceOf, savePrayerPlace } from '../../stores/prayerPlaceStore';
@@ -34,9 +35,9 @@ function headingOf(
   day: LiturgicalDay,
   { hour }: BreviaryHour,
 ): { day: LiturgicalDay; detail?: string } {
-  const { title, colour, celebration, isFirstVespers } = day.evening;
+  const { title, colour, isFirstVespers } = day.evening;
   const isEvening = hour === 'vespers' || hour === 'compline';
-  if (!isEvening || (celebration === day.id && !isFirstVespers)) return { day };
+  if (!isEvening || keepsOwnEvening(day)) return { day };
   return {
     day: { ...day, title, colour },
     detail: isFirstVespers ? words.eve[hour] : words.names[hour],

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { calendarWords } from '../../constants/words/calendar';
-import { monthWeeks } from '../../domain/civilDate';
+import { dayOfMonth, monthWeeks } from '../../domain/civilDate';
 import { fullDateLabel } from '../../domain/dateLabels';
 import { themedStyles } from '../../hooks/useTheme';
 import { useDateStore } from '../../stores/dateStore';
@@ -61,7 +61,7 @@ export function MonthGrid({
                   }
                   maxFontSizeMultiplier={FRAME_MAX_FONT_SCALE}
                 >
-                  {Number(date.slice(8))}
+                  {dayOfMonth(date)}
                 </UiText>
               </Touchable>
             ) : (

@@ -3,6 +3,7 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { officeWords as words } from '../../constants/words/office';
+import { keepsOwnEvening } from '../../domain/office/evening';
 import { themedStyles } from '../../hooks/useTheme';
 import { links } from '../../navigation/links';
 import { useIsUnderWay } from '../../stores/prayerPlaceStore';
@@ -16,12 +17,9 @@ interface OfficeCardProps {
   office: OfficeId;
 }
 
-function detailOf({ day: { evening, id }, office }: OfficeCardProps): string {
-  if (
-    office !== 'vespers' ||
-    (!evening.isFirstVespers && evening.celebration === id)
-  )
-    return words.times[office];
+function detailOf({ day, office }: OfficeCardProps): string {
+  if (office !== 'vespers' || keepsOwnEvening(day)) return words.times[office];
+  const { evening } = day;
   return evening.isFirstVespers
     ? words.firstVespers(evening.title)
     : evening.title;

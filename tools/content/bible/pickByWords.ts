@@ -1,5 +1,6 @@
 import { wordsOf } from '../../../src/domain/search/words';
 import type { PassageId, Verse } from '../../../src/types/bible';
+import { memoised } from '../memoised';
 
 const STEM_LENGTH = 5;
 const SHORTEST_WORD = 4;
@@ -27,19 +28,13 @@ export type PassagePicker = (passages: PassageId[], text: string) => PassageId;
 export function createPassagePicker(
   versesOf: (passage: PassageId) => Verse[],
 ): PassagePicker {
-  const known = new Map<PassageId, Set<string>>();
-  function stemsOfPassage(passage: PassageId): Set<string> {
-    if (!known.has(passage))
-      known.set(
-        passage,
-        stemsOf(
-          versesOf(passage)
-            .map(verse => verse.text)
-            .join(' '),
-        ),
-      );
-    return known.get(passage)!;
-  }
+  const stemsOfPassage = memoised((passage: PassageId) =>
+    stemsOf(
+      versesOf(passage)
+        .map(verse => verse.text)
+        .join(' '),
+    ),
+  );
   return (passages, text) => {
     const stems = stemsOf(text);
     const scores = passages.map(

@@ -1,3 +1,4 @@
+import { monthDayOf } from '../../../src/domain/civilDate';
 import { ALL_SOULS } from '../office/officeIds';
 import type { DraftDay, Observance } from './draft';
 
@@ -20,8 +21,6 @@ const MISFILED: Record<string, Partial<Observance> | undefined> = {
     { colour: 'red' },
 };
 
-const monthDayOf = (day: DraftDay): string => day.date.slice(5);
-
 function correctRanks(days: DraftDay[]): void {
   for (const { observance, season, week } of days) {
     Object.assign(observance, MISFILED[observance.id]);
@@ -42,14 +41,14 @@ function correctPsalterWeeks(days: DraftDay[]): void {
 function sanctoralOf(days: DraftDay[]): Map<string, Observance> {
   const kept = days.filter(({ observance }) => observance.isSanctoral);
   const placeOf = (day: DraftDay): string =>
-    day.observance.id + monthDayOf(day);
+    day.observance.id + monthDayOf(day.date);
   const times = new Map<string, number>();
   for (const day of kept)
     times.set(placeOf(day), (times.get(placeOf(day)) ?? 0) + 1);
   kept.sort((a, b) => times.get(placeOf(a))! - times.get(placeOf(b))!);
   const usualDays = new Map(kept.map(day => [day.observance.id, day]));
   return new Map(
-    [...usualDays.values()].map(day => [monthDayOf(day), day.observance]),
+    [...usualDays.values()].map(day => [monthDayOf(day.date), day.observance]),
   );
 }
 
@@ -59,7 +58,7 @@ function restoreDisplaced(
   sanctoral: Map<string, Observance>,
 ): void {
   for (const day of days) {
-    const saint = sanctoral.get(monthDayOf(day));
+    const saint = sanctoral.get(monthDayOf(day.date));
     if (saint && saint.precedence < day.observance.precedence) {
       day.observance = saint;
     }
@@ -70,7 +69,7 @@ function restoreDisplaced(
 function anticipateJoseph(days: DraftDay[], joseph: Observance): void {
   days.forEach((day, i) => {
     const isPalmSunday = day.observance.id.startsWith('palm_sunday');
-    if (isPalmSunday && monthDayOf(day) <= JOSEPH_DAY) {
+    if (isPalmSunday && monthDayOf(day.date) <= JOSEPH_DAY) {
       days[i - 1].observance = joseph;
     }
   });
@@ -80,7 +79,7 @@ function anticipateJoseph(days: DraftDay[], joseph: Observance): void {
 function anticipateBaptist(days: DraftDay[], baptist: Observance): void {
   days.forEach((day, i) => {
     const isSacredHeart = day.observance.id === 'most_sacred_heart_of_jesus';
-    if (isSacredHeart && monthDayOf(day) === BAPTIST_DAY) {
+    if (isSacredHeart && monthDayOf(day.date) === BAPTIST_DAY) {
       days[i - 1].observance = baptist;
     }
   });

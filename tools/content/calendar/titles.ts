@@ -1,3 +1,4 @@
+import { dayOfMonth } from '../../../src/domain/civilDate';
 import type { CivilDate } from '../../../src/types/calendar';
 import { CELEBRATION_TITLES } from './celebrationTitles';
 import type { DraftDay } from './draft';
@@ -17,8 +18,6 @@ const UNITS = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
 
 const roman = (number: number): string =>
   'X'.repeat(Math.floor(number / 10)) + UNITS[number % 10];
-
-const dayOfMonth = (date: CivilDate): number => Number(date.slice(8));
 
 export function christmasOctaveTitle(date: CivilDate): string {
   return `Día ${roman(dayOfMonth(date) - 24)} dentro de la Octava de Navidad`;

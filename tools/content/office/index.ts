@@ -5,7 +5,7 @@ import { psalmCatalog } from './book/psalmCatalog';
 import { CORRECTIONS } from './correctionRows';
 import { hourTexts, type Library } from './hourTexts';
 import { createLongReadings } from './longReadings';
-import { createProofreader } from './longReadings/proofreader';
+import { createProofreader } from './proofreader';
 import { memoised } from '../memoised';
 import { packOffice } from './packOffice';
 import { planDays } from './planDays';

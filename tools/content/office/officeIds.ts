@@ -1,3 +1,4 @@
+import { dayOfMonth } from '../../../src/domain/civilDate';
 import type { CalendarDay } from '../types';
 
 export const WEEKDAYS = [
@@ -20,12 +21,10 @@ export const LENDER_OF: Record<string, string | undefined> = {
   christmas_time_january_7: 'christmas_time_january_4',
 };
 
-const dayOfMonth = (day: CalendarDay): number => Number(day.date.slice(8));
-
 function recordIdOf(id: string, day: CalendarDay): string {
   // Where Epiphany is 6 January, the texts after it go by date: 7 January has Monday's.
   if (day.calendar === 'es' && id.endsWith('_after_epiphany')) {
-    return `${WEEKDAYS[dayOfMonth(day) - EPIPHANY_DAY]}_after_epiphany`;
+    return `${WEEKDAYS[dayOfMonth(day.date) - EPIPHANY_DAY]}_after_epiphany`;
   }
   // On a Sunday, All Souls takes the Mass and leaves the office to the Sunday.
   if (id === ALL_SOULS && day.dayOfWeek === 0) return 'ordinary_time_31_sunday';
@@ -44,10 +43,10 @@ export const weekdayRecordId = (day: CalendarDay): string =>
 export function datedRecordId(day: CalendarDay): string | null {
   const date = day.date.slice(5);
   if (date >= '12-17' && date <= '12-24') {
-    return `advent_december_${dayOfMonth(day)}`;
+    return `advent_december_${dayOfMonth(day.date)}`;
   }
   return day.id === 'second_sunday_after_christmas'
-    ? `christmas_time_january_${dayOfMonth(day)}`
+    ? `christmas_time_january_${dayOfMonth(day.date)}`
     : null;
 }
 

@@ -1,7 +1,7 @@
 import { blocksText } from '../../../../src/domain/richText';
 import { misfit } from './fit';
 import { byFirstId } from './oldTexts';
-import { createProofreader } from './proofreader';
+import { createProofreader } from '../proofreader';
 import { isWholeResponsory, responsorySection } from './responsory';
 
 describe('misfit', () => {

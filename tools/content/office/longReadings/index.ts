@@ -5,7 +5,7 @@ import { alleluiaUse, type AlleluiaUse } from '../alleluia';
 import { readPage } from '../pages/readPage';
 import { officeRecords } from '../records';
 import { readOldTexts } from './oldTexts';
-import { createProofreader } from './proofreader';
+import { createProofreader } from '../proofreader';
 import { recordChoices, type RecordChoice } from './recordChoice';
 import { recordReading } from './recordReadings';
 import { responsorySection } from './responsory';

@@ -1,3 +1,4 @@
+import { monthDayOf } from '../../../../src/domain/civilDate';
 import type { CalendarDay } from '../../types';
 import type { Book } from '../book/book';
 import { DAYTIME_HOURS } from '../book/mend';
@@ -19,8 +20,6 @@ const SALVATION_HISTORY: Record<string, string | undefined> = {
 /** From Monday, the December date whose record was captured on that weekday. */
 const CAPTURED_ON = [23, 17, 18, 19, 20, 21];
 
-const monthDayOf = (day: CalendarDay): string => day.date.slice(5);
-
 /** 130: Psalms 77, 104 and 105 are kept for Advent, Christmas, Lent and Easter. */
 function psalterOf(book: Book, hour: RecordHour, day: CalendarDay): Texts {
   const psalter = book.psalter(hour, day.psalterWeek, day.dayOfWeek);
@@ -35,7 +34,7 @@ function hasProperPsalms(hour: RecordHour, day: CalendarDay): boolean {
   if (day.id === 'holy_thursday') return hour === 'officium';
   if (day.id === 'ash_wednesday') return hour === 'laudes';
   if (day.season === 'triduum') return true;
-  return monthDayOf(day) >= '12-25' && !DAYTIME_HOURS.includes(hour);
+  return monthDayOf(day.date) >= '12-25' && !DAYTIME_HOURS.includes(hour);
 }
 
 /** Lent's Sundays change the canticle, so only the two psalms are compared. */
@@ -51,7 +50,7 @@ function lateAdventAntiphons(
   const isHinge = hour === 'laudes' || hour === 'vesperae';
   if (!isHinge || day.dayOfWeek === 0 || !datedRecordId(day)) return {};
   const date =
-    monthDayOf(day) === '12-24' ? 24 : CAPTURED_ON[day.dayOfWeek - 1];
+    monthDayOf(day.date) === '12-24' ? 24 : CAPTURED_ON[day.dayOfWeek - 1];
   return { antiphons: book.proper(hour, `advent_december_${date}`).antiphons };
 }
 
